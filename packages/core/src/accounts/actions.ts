@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { MINUTE_MS } from '../dates/durations';
+import { declareType } from '../declareType';
+import { defineActions } from '../defineAction';
+import { createLineField, phoneField } from '../fields';
+import { toAsciiDigits } from '../text/normalizeText';
+import type { User } from './records';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MS = 5 * MINUTE_MS;
+export const MAX_NAME_LENGTH = 80;
+
+function normalizeCode(text: string): string {
+  return toAsciiDigits(text).replace(/[\s-]/g, '').toUpperCase();
+}
+
+const signInCodeField = z
+  .string('code_malformed')
+  .overwrite(normalizeCode)
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'code_malformed');
+
+/** An empty string means no referral. */
+const referralCodeField = z
+  .string()
+  .overwrite(normalizeCode)
+  .regex(/^[A-Z\d]{0,20}$/, 'referral_unknown');
+
+export const nameField = createLineField(MAX_NAME_LENGTH);
+export const languageField = z.enum(['en', 'ne']);
+
+export const accountActions = defineActions({
+  'account.sendCode': {
+    access: 'public',
+    input: z.object({ phone: phoneField }),
+    output: declareType<{ phone: string }>(),
+  },
+  'account.verifyCode': {
+    access: 'public',
+    input: z.object({ phone: phoneField, code: signInCodeField }),
+    output: declareType<{ customToken: string }>(),
+  },
+  'account.createUser': {
+    access: 'authenticated',
+    input: z.object({
+      name: nameField,
+      referralCode: referralCodeField.nullish(),
+      language: languageField.nullish(),
+    }),
+    output: declareType<User>(),
+  },
+});

@@ -1,0 +1,9 @@
+export const ACCOUNT_ERROR_CODES = [
+  'code_malformed',
+  'code_wrong',
+  'code_expired',
+  'code_attempts_exhausted',
+  'sms_failed',
+  'sign_in_refused',
+  'referral_unknown',
+] as const;

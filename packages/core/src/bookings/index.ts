@@ -1,0 +1,7 @@
+export * from './actions';
+export * from './applyBookingEvent';
+export * from './bookingTable';
+export * from './buildBooking';
+export * from './credits';
+export * from './getAmountDue';
+export * from './quoteBooking';

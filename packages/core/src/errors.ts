@@ -1,0 +1,53 @@
+import { ACCOUNT_ERROR_CODES } from './accounts/errors';
+import { BOOKING_ERROR_CODES } from './bookings/errors';
+import { PAYMENT_ERROR_CODES } from './payments/errors';
+
+const ERROR_CODES = [
+  'unreachable',
+  'internal',
+  'unauthenticated',
+  'forbidden',
+  'not_found',
+  'invalid_input',
+  'rate_limited',
+  'service_unavailable',
+  'required',
+  'text_too_long',
+  'phone_invalid',
+  ...ACCOUNT_ERROR_CODES,
+  ...BOOKING_ERROR_CODES,
+  ...PAYMENT_ERROR_CODES,
+] as const;
+
+export type ErrorCode = (typeof ERROR_CODES)[number];
+export type ErrorValues = Record<string, string | number>;
+
+export function isErrorCode(value: unknown): value is ErrorCode {
+  return ERROR_CODES.includes(value as ErrorCode);
+}
+
+export interface ErrorDetails {
+  /** The input field to show the message beside. */
+  field?: string;
+  /** Interpolated into the translated message. */
+  values?: ErrorValues;
+}
+
+/** An expected failure. Its code, field and values cross the network unchanged. */
+export class ActionError extends Error {
+  readonly code: ErrorCode;
+  readonly field: string | undefined;
+  readonly values: ErrorValues;
+
+  constructor(code: ErrorCode, { field, values = {} }: ErrorDetails = {}) {
+    super(code);
+    this.name = 'ActionError';
+    this.code = code;
+    this.field = field;
+    this.values = values;
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ErrorCode): error is ActionError {
+  return error instanceof ActionError && error.code === code;
+}

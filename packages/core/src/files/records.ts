@@ -1,0 +1,13 @@
+import type { EpochMs } from '../dates/durations';
+import { declareType } from '../declareType';
+
+export interface StoredFile {
+  ownerId: string;
+  contentType: 'image/jpeg' | 'application/pdf';
+  /** A public file is served to anyone who has its id. */
+  isPublic: boolean;
+  bytes: Uint8Array;
+  createdAt: EpochMs;
+}
+
+export const fileCollections = { files: declareType<StoredFile>() };

@@ -1,0 +1,5 @@
+import { errors } from './errors';
+import { vocabulary } from './vocabulary';
+
+/** The wording that the app, the staff site and the server share. */
+export const sharedCatalogue = { errors, ...vocabulary };

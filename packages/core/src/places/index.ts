@@ -1,0 +1,3 @@
+export * from './findPlaces';
+export * from './knownRoutes';
+export * from './regionFacts';
