@@ -1,0 +1,8 @@
+import { createUser } from './createUser';
+import { sendCode, verifyCode } from './signInCodes';
+
+export const accountHandlers = {
+  'account.sendCode': sendCode,
+  'account.verifyCode': verifyCode,
+  'account.createUser': createUser,
+};

@@ -1,0 +1,37 @@
+import { ActionError, type Clock } from '@goreto/core';
+import type { App } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+import type { SmsService } from './accounts/SmsService';
+import { createCollections, type Collections } from './database/collections';
+import type { PaymentProvider } from './payments/PaymentProvider';
+import type { Settings } from './settings';
+
+/** What an entry point hands in. */
+export interface Services {
+  clock: Clock;
+  settings: Settings;
+  wallet?: PaymentProvider;
+  sms?: SmsService;
+}
+
+/** The first argument of every handler, sweep and trigger. */
+export interface Context extends Services {
+  auth: Auth;
+  db: Firestore;
+  collections: Collections;
+}
+
+export function createContext(app: App, services: Services): Context {
+  const db = getFirestore(app);
+  return { ...services, auth: getAuth(app), db, collections: createCollections(db) };
+}
+
+export function requireService<Name extends keyof Services>(
+  context: Services,
+  name: Name,
+): NonNullable<Services[Name]> {
+  const service = context[name];
+  if (!service) throw new ActionError('service_unavailable', { values: { context: name } });
+  return service;
+}

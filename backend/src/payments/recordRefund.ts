@@ -1,0 +1,23 @@
+import type { Booking, PaymentShare, Refund } from '@goreto/core';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Context } from '../context';
+
+/** Records that money is owed back. The wallet is called later, outside any transaction. */
+export function recordRefund(
+  context: Context,
+  transaction: Transaction,
+  booking: Booking,
+  share: PaymentShare,
+  cause: Refund['cause'],
+): void {
+  const reference = context.collections.refunds.doc();
+  transaction.create(reference, {
+    id: reference.id,
+    bookingId: booking.id,
+    travellerId: booking.travellerId,
+    ...share,
+    cause,
+    state: 'pending',
+    createdAt: context.clock.now(),
+  });
+}

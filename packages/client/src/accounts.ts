@@ -1,0 +1,49 @@
+import type { Role, User } from '@goreto/core';
+import {
+  GoogleAuthProvider,
+  onAuthStateChanged,
+  signInWithCredential,
+  signInWithCustomToken,
+  signOut,
+  type Auth,
+} from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import { getReference } from './firestore/references';
+import type { Observer, Unsubscribe } from './firestore/types';
+import { watchRecord } from './firestore/watch';
+import { throwActionError } from './toActionError';
+
+interface AuthAccount {
+  id: string;
+  displayName: string | null;
+}
+
+export function createAccountApi(auth: Auth, db: Firestore) {
+  return {
+    watchAuthAccount: (onChange: (account: AuthAccount | null) => void): Unsubscribe =>
+      onAuthStateChanged(auth, (account) =>
+        onChange(account && { id: account.uid, displayName: account.displayName }),
+      ),
+
+    watchUser: (userId: string, observer: Observer<User | null>): Unsubscribe =>
+      watchRecord(getReference(db, 'users', userId), observer),
+
+    async signInWithToken(customToken: string): Promise<void> {
+      await signInWithCustomToken(auth, customToken).catch(throwActionError);
+    },
+
+    async signInWithGoogle(idToken: string): Promise<void> {
+      const credential = GoogleAuthProvider.credential(idToken);
+      await signInWithCredential(auth, credential).catch(throwActionError);
+    },
+
+    /** Rules read the role from the token, so the token is refreshed when the record differs. */
+    async refreshRoleClaim(role: Role): Promise<void> {
+      const token = await auth.currentUser?.getIdTokenResult().catch(throwActionError);
+      if (token?.claims.role === role) return;
+      await auth.currentUser?.getIdToken(true).catch(throwActionError);
+    },
+
+    signOut: (): Promise<void> => signOut(auth),
+  };
+}

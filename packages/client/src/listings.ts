@@ -1,0 +1,76 @@
+import type {
+  Category,
+  Departure,
+  Listing,
+  NepalDate,
+  RegionId,
+  RegionSummary,
+} from '@goreto/core';
+import { documentId, limit, orderBy, where, type Firestore } from 'firebase/firestore';
+import { fetchPage, fetchRecords } from './firestore/fetch';
+import { buildQuery, getReference } from './firestore/references';
+import type { Observer, Page, PageCursor, Unsubscribe } from './firestore/types';
+import { watchRecord, watchRecords } from './firestore/watch';
+
+const LISTING_PAGE_SIZE = 20;
+
+export interface ListingFilter {
+  category?: Category;
+  region?: RegionId;
+  routeId?: string;
+}
+
+interface DepartureRange {
+  listingId: string;
+  fromDate: NepalDate;
+  maxCount: number;
+}
+
+export function createListingQueries(db: Firestore) {
+  return {
+    /** Published listings, newest first. */
+    fetchPublished(filter: ListingFilter, cursor: PageCursor | null): Promise<Page<Listing>> {
+      const equalities = Object.entries({ ...filter, status: 'published' })
+        .filter(([, value]) => value !== undefined)
+        .map(([field, value]) => where(field, '==', value));
+      const order = [orderBy('publishedAt', 'desc'), orderBy(documentId(), 'desc')];
+      return fetchPage(buildQuery(db, 'listings', ...equalities, ...order), {
+        pageSize: LISTING_PAGE_SIZE,
+        cursor,
+        getCursor: (listing) => [listing.publishedAt, listing.id],
+      });
+    },
+
+    /** Regions that have listings, the largest first. */
+    fetchRegions: (maxCount: number): Promise<RegionSummary[]> =>
+      fetchRecords(
+        buildQuery(
+          db,
+          'regions',
+          where('listingCount', '>', 0),
+          orderBy('listingCount', 'desc'),
+          limit(maxCount),
+        ),
+      ),
+
+    watchDeparture: (departureId: string, observer: Observer<Departure | null>): Unsubscribe =>
+      watchRecord(getReference(db, 'departures', departureId), observer),
+
+    watchListing: (listingId: string, observer: Observer<Listing | null>): Unsubscribe =>
+      watchRecord(getReference(db, 'listings', listingId), observer),
+
+    watchOpenDepartures: (range: DepartureRange, observer: Observer<Departure[]>): Unsubscribe =>
+      watchRecords(
+        buildQuery(
+          db,
+          'departures',
+          where('listingId', '==', range.listingId),
+          where('status', '==', 'open'),
+          where('startDate', '>=', range.fromDate),
+          orderBy('startDate'),
+          limit(range.maxCount),
+        ),
+        observer,
+      ),
+  };
+}
