@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  role?: 'button' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  accessibleLabel?: string;
+}
+
+export function Chip(props: ChipProps): ReactNode {
+  const { label, role = 'button', isSelected = false, icon, trailingIcon } = props;
+  const color = isSelected ? 'inverse' : 'heading';
+  return (
+    <Touchable
+      role={role}
+      aria-label={props.accessibleLabel ?? label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={props.onPress}
+      style={styles.target}
+    >
+      <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={14} color={color} />}
+        <Text variant="label" color={color}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
+      </Row>
+    </Touchable>
+  );
+}
+
+/** Wraps chips. Their touch targets already separate the lines. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%' },
+  row: { rowGap: 0 },
+  chip: {
+    minHeight: 36,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.large,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+});

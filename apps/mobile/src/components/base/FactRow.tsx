@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName, Tone } from '../../theme';
+import { Icon, IconSquare, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface FactProps {
+  label: string;
+  value: string;
+}
+
+/** A label at the left and its value at the right, as on a receipt. */
+export function FactRow(props: FactProps & { isTotal?: boolean; color?: ColorName }): ReactNode {
+  return (
+    <Row accessible align="flex-start" gap="md">
+      <Text variant={props.isTotal ? 'heading' : 'body'} grow>
+        {props.label}
+      </Text>
+      <Text
+        variant={props.isTotal ? 'heading' : 'strong'}
+        color={props.color}
+        align="right"
+        style={styles.value}
+      >
+        {props.value}
+      </Text>
+    </Row>
+  );
+}
+
+/** A small label over its value, beside an icon square. */
+export function IconFact(
+  props: FactProps & { icon: IconName; tone?: Tone; note?: string },
+): ReactNode {
+  return (
+    <Row accessible gap="md">
+      <IconSquare name={props.icon} tone={props.tone} />
+      <Column grow>
+        <Text variant="caption">{props.label}</Text>
+        <Text variant="strong">{props.value}</Text>
+        {props.note !== undefined && <Text variant="caption">{props.note}</Text>}
+      </Column>
+    </Row>
+  );
+}
+
+interface BulletProps {
+  text: string;
+  icon?: IconName;
+  color?: ColorName;
+}
+
+export function Bullet({
+  text,
+  icon = 'checkmark-circle',
+  color = 'primary',
+}: BulletProps): ReactNode {
+  return (
+    <Row align="flex-start">
+      <Icon name={icon} size={19} color={color} />
+      <Text grow>{text}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ value: { maxWidth: '60%' } });

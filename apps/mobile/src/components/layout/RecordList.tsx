@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ListResource } from '../../data/resource';
+import { useTask } from '../../data/useTask';
+import { colors, spacing } from '../../theme';
+import { Button } from '../base/Button';
+import { Column } from '../base/Stack';
+import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
+import { ResourceFallback, StaleBanner } from '../feedback/ResourceView';
+
+const CELL_PADDING = spacing.md / 2;
+
+export interface RecordListProps<Item> {
+  resource: ListResource<Item>;
+  /** Rows are recycled, so a row must keep no state of its own. */
+  renderItem(item: Item): ReactNode;
+  empty: EmptyStateProps;
+  header?: ReactNode;
+  columnCount?: number;
+}
+
+/** A paged list that draws only visible rows, with its loading, empty, offline and failed states. */
+export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
+  const { resource } = props;
+  const refreshTask = useTask(() => resource.refresh());
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+  const items = resource.data ?? [];
+  const isEmpty = resource.data !== undefined && !resource.error && !resource.hasMore;
+
+  return (
+    <FlashList
+      data={items}
+      numColumns={props.columnCount}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={styles.cell}>{props.renderItem(item)}</View>}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.section}>
+          {props.header}
+          {items.length > 0 && <StaleBanner resource={resource} />}
+          {items.length === 0 &&
+            (isEmpty ? <EmptyState {...props.empty} /> : <ResourceFallback resource={resource} />)}
+        </Column>
+      }
+      ListFooterComponent={
+        <View style={[styles.section, { paddingBottom }]}>
+          {resource.hasMore && (
+            <Button
+              variant="text"
+              label={t('common.showMore')}
+              onPress={() => resource.loadMore?.()}
+            />
+          )}
+        </View>
+      }
+      onEndReached={resource.loadMore}
+      onEndReachedThreshold={0.6}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={refreshTask.isRunning}
+          onRefresh={refreshTask.run}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+        />
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingTop: CELL_PADDING },
+  section: { padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
+});

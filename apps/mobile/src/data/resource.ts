@@ -1,0 +1,18 @@
+import type { EpochMs } from '@goreto/core';
+
+/** Identifies a query. It must hold every value that the query's result depends on. */
+export type ResourceKey = readonly [name: string, ...parameters: unknown[]];
+
+/** Server data as a screen sees it. With an error, `data` is the last good copy, if any. */
+export interface Resource<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  /** When `data` came from the server. */
+  updatedAt: EpochMs | undefined;
+  refresh(): Promise<unknown>;
+}
+
+export interface ListResource<Item> extends Resource<Item[]> {
+  hasMore?: boolean;
+  loadMore?(): void;
+}

@@ -1,0 +1,15 @@
+import { useMutation } from '@tanstack/react-query';
+import { showErrorToast } from '../stores/toast';
+
+interface Task<Argument> {
+  run(argument: Argument): void;
+  isRunning: boolean;
+}
+
+/** Async work started by a button. A failure is shown as a toast. */
+export function useTask<Argument = void>(
+  task: (argument: Argument) => Promise<unknown>,
+): Task<Argument> {
+  const { mutate, isPending } = useMutation({ mutationFn: task, onError: showErrorToast });
+  return { run: mutate, isRunning: isPending };
+}

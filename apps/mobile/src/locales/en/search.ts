@@ -1,0 +1,6 @@
+export const search = {
+  title: 'Search',
+  placeholder: 'Search places and routes',
+  noPlaceTitle: 'No such place',
+  noPlaceMessage: 'Check the spelling, or try a nearby town.',
+};

@@ -1,0 +1,10 @@
+import { createNavigationContainerRef } from '@react-navigation/native';
+import type { RootParams } from './routes';
+import type { TabName } from './tabs';
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+/** Closes every pushed page and selects the tab. */
+export function openTab(screen: TabName): void {
+  navigationRef.navigate('Main', { screen: 'Tabs', params: { screen } }, { pop: true });
+}

@@ -1,0 +1,7 @@
+import type { RootParams } from './routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}

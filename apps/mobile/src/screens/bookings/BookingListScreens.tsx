@@ -1,0 +1,68 @@
+import type { BookingParty, BookingTab } from '@goreto/client';
+import { t } from 'i18next';
+import { useState, type ReactNode } from 'react';
+import { Page, RecordList, SegmentedControl, Text, Toolbar } from '../../components';
+import { TabHeader } from '../../navigation/TabHeader';
+import { BookingCard } from './BookingCard';
+import { useBookingList } from './useBookingList';
+
+function BookingList({ party, tab }: { party: BookingParty; tab: BookingTab }): ReactNode {
+  return (
+    <RecordList
+      resource={useBookingList(party, tab)}
+      renderItem={(booking) => <BookingCard booking={booking} />}
+      empty={{
+        icon: 'ticket',
+        title: t(`bookings.emptyTitle.${tab}`),
+        message: t(`bookings.emptyMessage.${party}`),
+      }}
+    />
+  );
+}
+
+interface BookingTabsProps {
+  title: string;
+  party: BookingParty;
+  tabs: [BookingTab, ...BookingTab[]];
+}
+
+function BookingTabs({ title, party, tabs }: BookingTabsProps): ReactNode {
+  const [tab, setTab] = useState(tabs[0]);
+  return (
+    <Page>
+      <TabHeader />
+      <Toolbar>
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <SegmentedControl
+          options={tabs}
+          value={tab}
+          getLabel={(option) => t(`bookings.tabs.${option}`)}
+          onChange={setTab}
+        />
+      </Toolbar>
+      <BookingList key={tab} party={party} tab={tab} />
+    </Page>
+  );
+}
+
+export function TripsScreen(): ReactNode {
+  return (
+    <BookingTabs
+      title={t('bookings.mine')}
+      party="travellerId"
+      tabs={['upcoming', 'past', 'cancelled']}
+    />
+  );
+}
+
+export function IncomingBookingsScreen(): ReactNode {
+  return (
+    <BookingTabs
+      title={t('bookings.incoming')}
+      party="operatorId"
+      tabs={['waiting', 'upcoming', 'past', 'cancelled']}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { RouteDay } from '@goreto/core';
+import { t } from 'i18next';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, Pill, Row, Text } from '../../components';
+import { formatAltitude, joinFacts } from '../../i18n/format';
+
+const COLLAPSED_DAY_COUNT = 5;
+
+export function RouteCard({ route }: { route: RouteDay[] }): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(route.length <= COLLAPSED_DAY_COUNT + 1);
+  if (route.length === 0) return null;
+  return (
+    <Card title={t('listings.route')} icon="footsteps">
+      {route.slice(0, isExpanded ? undefined : COLLAPSED_DAY_COUNT).map((day, index) => (
+        <Row accessible key={index}>
+          <Pill tone="grey" label={t('listings.day', { number: index + 1 })} />
+          <Text variant="strong" grow>
+            {joinFacts(day.place, route[index - 1]?.place === day.place && t('listings.restDay'))}
+          </Text>
+          <Text variant="caption">{formatAltitude(day.sleepAltitudeM)}</Text>
+        </Row>
+      ))}
+      {!isExpanded && (
+        <Button
+          isCompact
+          variant="neutral"
+          label={t('listings.showAllDays', { count: route.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import type { GoretoClient } from '@goreto/client';
+import type { Clock } from '@goreto/core';
+import type { DeviceServices } from './device/types';
+
+/** What an entry point hands in. */
+export interface AppServices extends DeviceServices {
+  clock: Clock;
+  functionsUrl: string;
+  /** Loads Firebase. Called after the first frame, so the saved Home never waits for it. */
+  connect(): Promise<GoretoClient>;
+}
+
+let services: AppServices | undefined;
+
+export function setServices(appServices: AppServices): void {
+  services = appServices;
+}
+
+export function getServices(): AppServices {
+  if (!services) throw new Error('getServices was called before createApp');
+  return services;
+}
