@@ -1,0 +1,26 @@
+// Lets the icon library load its font in a browser.
+import 'expo-font';
+import type { AppServices } from '@goreto/mobile/src/services';
+import { takeLoginToken } from '../client/takeLoginToken';
+import { deriveUrls } from '../stack/addresses';
+import { loadPhoneFonts } from './browser/loadPhoneFonts';
+import { openWallet } from './browser/openWallet';
+import { requestGoogleIdToken } from './browser/requestGoogleIdToken';
+import { textFiles } from './browser/textFiles';
+import { createStackServices } from './stackServices';
+
+export function createBrowserServices(): AppServices {
+  const urls = deriveUrls('app', location.href);
+  const loginToken = takeLoginToken();
+  // A test login starts from a clean phone.
+  if (loginToken) localStorage.clear();
+  loadPhoneFonts(urls.panel);
+  return {
+    ...createStackServices(urls),
+    textFiles,
+    openWallet,
+    requestGoogleIdToken,
+    connect: async () =>
+      (await import('../client/connectBrowser')).connectBrowser(urls, loginToken),
+  };
+}

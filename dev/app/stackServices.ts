@@ -1,0 +1,21 @@
+import type { AppServices } from '@goreto/mobile/src/services';
+import type { DevEvent } from '../server/events';
+import type { StackUrls } from '../stack/addresses';
+
+const RECONNECT_DELAY_MS = 3000;
+
+function subscribeToDevEvents(panelUrl: string, onEvent: (event: DevEvent) => void): void {
+  const socket = new WebSocket(panelUrl.replace('http', 'ws'));
+  socket.onmessage = ({ data }) => onEvent(JSON.parse(data) as DevEvent);
+  socket.onclose = () =>
+    setTimeout(() => subscribeToDevEvents(panelUrl, onEvent), RECONNECT_DELAY_MS);
+}
+
+/** The services that come from the dev stack, in a browser and on a phone alike. */
+export function createStackServices(urls: StackUrls): Pick<AppServices, 'clock' | 'functionsUrl'> {
+  let offsetMs = 0;
+  subscribeToDevEvents(urls.panel, (event) => {
+    if (event.type === 'clock') offsetMs = event.offsetMs;
+  });
+  return { clock: { now: () => Date.now() + offsetMs }, functionsUrl: urls.functions };
+}

@@ -1,0 +1,61 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { build, context, type BuildOptions } from 'esbuild';
+import backendPackage from '../backend/package.json' with { type: 'json' };
+import lockfile from '../package-lock.json' with { type: 'json' };
+import { ROOT_DIRECTORY } from './paths';
+
+/** Installed by Cloud Functions. Everything else is inlined, which shortens a cold start. */
+const EXTERNAL_PACKAGES = Object.keys(backendPackage.dependencies).filter((name) =>
+  /^(firebase-|pdfkit$|@expo-google-fonts\/)/.test(name),
+);
+
+function getBuildOptions(entryPath: string, outputDirectory: string): BuildOptions {
+  return {
+    absWorkingDir: ROOT_DIRECTORY,
+    entryPoints: [entryPath],
+    outfile: path.join(outputDirectory, 'index.js'),
+    bundle: true,
+    platform: 'node',
+    format: 'cjs',
+    target: 'node20',
+    external: EXTERNAL_PACKAGES,
+  };
+}
+
+/** Writes a directory that installs and deploys by itself. Returns the bundled source paths. */
+export async function bundleFunctions(
+  entryPath: string,
+  outputDirectory: string,
+): Promise<string[]> {
+  const { metafile } = await build({
+    ...getBuildOptions(entryPath, outputDirectory),
+    metafile: true,
+  });
+  const lockedPackages = lockfile.packages as Record<string, { version?: string }>;
+  const manifest = {
+    name: 'goreto-functions',
+    private: true,
+    type: 'commonjs',
+    main: 'index.js',
+    engines: { node: '22' },
+    dependencies: Object.fromEntries(
+      EXTERNAL_PACKAGES.map((name) => [name, lockedPackages[`node_modules/${name}`]?.version]),
+    ),
+  };
+  await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
+  return Object.keys(metafile.inputs);
+}
+
+/** Rebuilds the bundle on every change. Returns a function that stops watching. */
+export async function watchFunctions(
+  entryPath: string,
+  outputDirectory: string,
+): Promise<() => Promise<void>> {
+  const watcher = await context({
+    ...getBuildOptions(entryPath, outputDirectory),
+    logLevel: 'error',
+  });
+  await watcher.watch();
+  return watcher.dispose;
+}
