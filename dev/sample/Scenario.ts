@@ -58,14 +58,17 @@ export class Scenario {
     return requireRecord(this.context.collections[name].doc(id));
   }
 
-  listRecords<Name extends CollectionName>(
+  /** Filters in memory, so that setup code needs no composite index. */
+  async listRecords<Name extends CollectionName>(
     name: Name,
     equalities: object = {},
   ): Promise<RecordOf<Name>[]> {
-    let query = this.context.collections[name] as Query<RecordOf<Name>>;
-    for (const [field, value] of Object.entries(equalities))
-      query = query.where(field, '==', value);
-    return queryRecords(query);
+    const records = await queryRecords(this.context.collections[name] as Query<RecordOf<Name>>);
+    return records.filter((record) =>
+      Object.entries(equalities).every(
+        ([field, value]) => Reflect.get(record as object, field) === value,
+      ),
+    );
   }
 
   async createAccount(fields: Partial<SampleAccount> = {}): Promise<string> {
@@ -77,6 +80,10 @@ export class Scenario {
     };
     await seedAccount(this.context, account);
     return account.id;
+  }
+
+  createLoginToken(userId: string): Promise<string> {
+    return this.context.auth.createCustomToken(userId);
   }
 
   createOperator(): Promise<string> {

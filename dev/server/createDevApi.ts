@@ -2,6 +2,7 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Context } from '@goreto/backend/context';
 import { runSweeps } from '@goreto/backend/runSweeps';
+import { Scenario } from '../sample/Scenario';
 import { getUrls } from '../stack/addresses';
 import { addCleanup } from '../stack/cleanup';
 import type { StackConfig } from '../stack/environment';
@@ -28,8 +29,10 @@ export function createDevApi(
 ) {
   const clock = createMovableClock(config.directory);
   const payPageUrl = `${getUrls(config.basePort, config.publicHost).panel}/wallet`;
+  const wallet = new StandInWallet(clock, payPageUrl, openWalletBooks(config.directory));
   return {
-    wallet: new StandInWallet(clock, payPageUrl, openWalletBooks(config.directory)),
+    wallet,
+    scenario: new Scenario(context, wallet),
     sms: new SmsOutbox(),
     clock: {
       now: clock.now,

@@ -1,4 +1,5 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+// The default metadata checks only the length, and takes a mobile number cut short for a landline.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import { toAsciiDigits } from './normalizeText';
 
 /** Returns E.164, reading a number without a country code as Nepali, or null when invalid. */

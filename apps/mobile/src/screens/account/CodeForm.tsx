@@ -1,7 +1,7 @@
 import { ACTIONS, formatPhone } from '@goreto/core';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Button, Card, Row, Text } from '../../components';
 import { FormError, TextField, useActionForm } from '../../components/forms';
 import { callAction, getClient } from '../../data/client';
@@ -23,6 +23,7 @@ export function CodeForm({ phone, onBack }: { phone: string; onBack(): void }): 
     showToast(t('account.codeResent'));
   });
   useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;

@@ -6,7 +6,7 @@ import { Column, Logo, Page, Ridges, ScrollBody } from '../../components';
 import { colors, radii, ridgePalettes, spacing } from '../../theme';
 
 /** The height that the sign-in form needs. The drawing gets the rest. */
-const FORM_HEIGHT = 520;
+const FORM_HEIGHT = 450;
 const MIN_DRAWING_HEIGHT = 150;
 
 /** The frame of the screens before the app: the mark over a range, then a form. */

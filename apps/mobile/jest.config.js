@@ -1,0 +1,28 @@
+const UNTRANSPILED_PACKAGES =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|firebase|@firebase';
+
+function createProject(platform) {
+  const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    presets: ['babel-preset-expo'],
+    plugins: ['@babel/plugin-transform-dynamic-import'],
+    caller: { name: 'metro', bundler: 'jest', platform },
+  };
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/test/environment.js',
+    transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions], ...preset.transform },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES})`],
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  silent: true,
+  testTimeout: 120_000,
+  // The Firestore SDK keeps its gRPC channel open.
+  forceExit: true,
+};

@@ -1,0 +1,19 @@
+import which from 'which';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export function findChromium() {
+  const paths = COMMAND_NAMES.map((name) => which.sync(name, { nothrow: true }));
+  return process.env.CHROMIUM_PATH ?? paths.find(Boolean) ?? undefined;
+}
+
+export function getChromiumOptions() {
+  return {
+    executablePath: findChromium(),
+    // On errors the Firestore client probes an outside host.
+    args: [
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      '--disable-background-networking',
+    ],
+  };
+}

@@ -1,0 +1,70 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { connectToStack } from './connectToStack';
+
+/** Drives one page of the app. Screens under the top one stay in the DOM, so only visible matches count. */
+function createDriver(page, urls) {
+  const findText = (text) =>
+    page.getByText(text, { exact: true }).filter({ visible: true }).first();
+  const findControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
+  return {
+    page,
+    findText,
+    findControl,
+    press: (name, role) => findControl(name, role).click(),
+    fillField: (name, text) => findControl(name, 'textbox').fill(text),
+    expectText: (text) => expect(findText(text)).toBeVisible(),
+    expectNoText: (text) => expect(findText(text)).toBeHidden(),
+    /** Checks the value in the row that has `label`. */
+    expectFact: (label, value) =>
+      expect(findText(label).locator('..')).toHaveText(`${label}${value}`),
+    openPath: (path) => page.goto(`${urls.app}/${path}`),
+
+    async signIn(userId, path) {
+      await page.goto(`${urls.panel}/login/app/${userId}`);
+      await expect(page.getByRole('tab').first()).toBeVisible();
+      if (path) await this.openPath(path);
+    },
+
+    async payInWallet(choice = 'Pay now') {
+      await page.frameLocator('iframe[title=Wallet]').getByRole('button', { name: choice }).click();
+      await expect(page.locator('iframe[title=Wallet]')).toBeHidden();
+    },
+
+    /** Cuts the backend off and leaves the app's own files reachable, as they are on a phone. */
+    blockBackend: () =>
+      page.route(
+        (url) => !url.href.startsWith(urls.app),
+        (route) => route.abort(),
+      ),
+
+    async unblockBackend() {
+      await page.context().setOffline(true);
+      await page.unrouteAll();
+      await page.context().setOffline(false);
+    },
+  };
+}
+
+export const test = baseTest.extend({
+  // Playwright requires the first parameter to be a destructuring pattern.
+  stack: [({ browserName: _ }, provide) => provide(connectToStack()), { scope: 'worker' }],
+
+  /** Opens the app on another phone. Fails the test on any uncaught error in a page. */
+  openApp: async ({ browser, stack }, provide) => {
+    const pages = [];
+    const pageErrors = [];
+    await provide(async (contextOptions) => {
+      const page = await browser.newPage(contextOptions);
+      page.on('pageerror', (error) => pageErrors.push(error.stack));
+      pages.push(page);
+      return createDriver(page, stack.urls);
+    });
+    await stack.standIns.wallet.setBehaviour({ paymentMode: 'complete', refundMode: 'complete' });
+    await Promise.all(pages.map((page) => page.close()));
+    expect(pageErrors).toEqual([]);
+  },
+
+  app: async ({ openApp }, provide) => provide(await openApp()),
+});
+
+export { expect };
