@@ -1,6 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescriptEslint from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const PRODUCT_FILES = ['apps/**', 'backend/**', 'packages/**'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**'];
@@ -23,7 +23,7 @@ export default defineConfig(
   expoConfig,
   {
     files: ['**/*.{ts,tsx,cts}'],
-    extends: [typescriptEslint.configs.recommended],
+    extends: [typescriptConfigs.recommended],
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       // tsc checks these, and faster.

@@ -6,7 +6,13 @@ import declared from '../../firestore.indexes.json' with { type: 'json' };
 
 // The emulator runs any query, but it reports the composite indexes that production would need.
 
-function describeIndex(collection, fields) {
+interface IndexField {
+  fieldPath: string;
+  order?: string;
+  arrayConfig?: string;
+}
+
+function describeIndex(collection: string | undefined, fields: IndexField[]) {
   const fieldNames = fields
     .filter(({ fieldPath }) => fieldPath !== '__name__')
     .map(({ fieldPath, order, arrayConfig }) => `${fieldPath}:${order ?? arrayConfig}`);
@@ -17,7 +23,7 @@ function getUsagePath() {
   return path.join(readStackConfig().directory, 'index-usage.txt');
 }
 
-export async function recordIndexUsage(projectId) {
+export async function recordIndexUsage(projectId: string) {
   const { firestore } = getUrls(readStackConfig().basePort);
   const database = `projects/${projectId}/databases/(default)`;
   const response = await fetch(
@@ -25,13 +31,13 @@ export async function recordIndexUsage(projectId) {
   );
   const { reports = [] } = await response.json();
   const lines = reports.map(
-    ({ index }) =>
-      `${describeIndex(/collectionGroups\/([^/]+)/.exec(index.name)[1], index.fields)}\n`,
+    ({ index }: { index: { name: string; fields: IndexField[] } }) =>
+      `${describeIndex(/collectionGroups\/([^/]+)/.exec(index.name)?.[1], index.fields)}\n`,
   );
   await appendFile(getUsagePath(), lines.join(''));
 }
 
-export async function assertIndexesDeclared({ allowsEmptyReport }) {
+export async function assertIndexesDeclared({ allowsEmptyReport = false }) {
   await recordIndexUsage(PROJECT_ID);
   const usedIndexes = new Set((await readFile(getUsagePath(), 'utf8')).split('\n').filter(Boolean));
   if (usedIndexes.size === 0 && !allowsEmptyReport)

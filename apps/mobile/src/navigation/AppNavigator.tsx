@@ -10,7 +10,6 @@ import { useUser } from '../stores/session';
 import { colors, radii } from '../theme';
 import { CapsuleTabBar } from './CapsuleTabBar';
 import { createScreen, loadDeferredScreens } from './createScreen';
-import { DrawerMenu } from './DrawerMenu';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import {
@@ -28,6 +27,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 const Drawer = createDrawerNavigator<DrawerParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
+const DrawerMenu = createScreen('DrawerMenu');
 const pageNames = Object.keys(PAGE_PATHS) as PageName[];
 const routeNames = [...pageNames, ...(Object.keys(TABS) as TabName[])];
 const screens = Object.fromEntries(
@@ -52,7 +52,7 @@ function DrawerNavigator(): ReactNode {
   const width = Math.min(useWindowDimensions().width * 0.85, MAX_DRAWER_WIDTH);
   return (
     <Drawer.Navigator
-      drawerContent={({ navigation }) => <DrawerMenu onClose={navigation.closeDrawer} />}
+      drawerContent={() => <DrawerMenu />}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',

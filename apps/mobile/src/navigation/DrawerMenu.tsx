@@ -18,10 +18,10 @@ import { useLanguage } from '../i18n/language';
 import { confirmSignOut } from '../screens/account/confirmSignOut';
 import { useUser } from '../stores/session';
 import { spacing } from '../theme';
-import { openTab } from './navigationRef';
+import { closeDrawer, openTab } from './navigationRef';
 import { TABS, TABS_BY_ROLE } from './tabs';
 
-export function DrawerMenu({ onClose }: { onClose(): void }): ReactNode {
+export function DrawerMenu(): ReactNode {
   useLanguage();
   const user = useUser();
   const paddingTop = useSafeAreaInsets().top + spacing.md;
@@ -47,7 +47,7 @@ export function DrawerMenu({ onClose }: { onClose(): void }): ReactNode {
             icon={TABS[name].activeIcon}
             title={t(`navigation.tabs.${name}`)}
             onPress={() => {
-              onClose();
+              closeDrawer();
               openTab(name);
             }}
           />

@@ -1,4 +1,5 @@
 // Every screen but Home. This module loads after the first frame.
+export { DrawerMenu } from '../navigation/DrawerMenu';
 export { CreateProfileScreen } from './account/CreateProfileScreen';
 export { SignInScreen } from './account/SignInScreen';
 export { BookingDetailScreen } from './bookings/BookingDetailScreen';
