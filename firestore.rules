@@ -51,6 +51,10 @@ service cloud.firestore {
       allow read: if isUser(operatorId) || isAdmin();
     }
 
+    match /operatorProfiles/{operatorId} {
+      allow read: if isSignedIn();
+    }
+
     match /listings/{listingId} {
       allow read: if (isSignedIn() && resource.data.status == 'published')
         || isUser(resource.data.operatorId)
@@ -81,6 +85,49 @@ service cloud.firestore {
 
     match /refunds/{refundId} {
       allow read: if isUser(resource.data.travellerId) || isAdmin();
+    }
+
+    match /invoices/{invoiceId} {
+      allow read: if isPartyOrAdmin();
+    }
+
+    match /problems/{bookingId} {
+      allow read: if isPartyOrAdmin();
+    }
+
+    match /ledgerEntries/{bookingId} {
+      allow read: if isUser(resource.data.operatorId) || isAdmin();
+    }
+
+    match /payouts/{payoutId} {
+      allow read: if isUser(resource.data.operatorId) || isAdmin();
+    }
+
+    // Notices and rewards
+
+    match /notices/{noticeId} {
+      allow read: if isUser(resource.data.userId);
+      allow update: if isUser(resource.data.userId)
+        && changesOnly(['isRead'])
+        && request.resource.data.isRead == true;
+    }
+
+    match /rewards/{rewardId} {
+      allow read: if isSignedIn();
+    }
+
+    match /pointsEntries/{entryId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /vouchers/{voucherId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    // Staff
+
+    match /auditEntries/{entryId} {
+      allow read: if isAdmin();
     }
   }
 }

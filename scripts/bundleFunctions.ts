@@ -20,6 +20,8 @@ function getBuildOptions(entryPath: string, outputDirectory: string): BuildOptio
     format: 'cjs',
     target: 'node20',
     external: EXTERNAL_PACKAGES,
+    // `createRequire` takes a path as well as a URL.
+    define: { 'import.meta.url': '__filename' },
   };
 }
 

@@ -1,9 +1,10 @@
-import { ActionError, type Clock } from '@goreto/core';
+import { ActionError, type Clock, type PushSender } from '@goreto/core';
 import type { App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import type { SmsService } from './accounts/SmsService';
 import { createCollections, type Collections } from './database/collections';
+import type { MailService } from './notices/MailService';
 import type { PaymentProvider } from './payments/PaymentProvider';
 import type { Settings } from './settings';
 
@@ -13,6 +14,8 @@ export interface Services {
   settings: Settings;
   wallet?: PaymentProvider;
   sms?: SmsService;
+  push?: PushSender;
+  mail?: MailService;
 }
 
 /** The first argument of every handler, sweep and trigger. */

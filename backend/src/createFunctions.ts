@@ -5,6 +5,7 @@ import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options
 import { onSchedule } from 'firebase-functions/scheduler';
 import { handleCallable } from './actions/handleCallable';
 import { createContext, type Context, type Services } from './context';
+import { createTriggerFunctions } from './createTriggerFunctions';
 import { serveFile } from './files/serveFile';
 import { serveWalletRequest } from './payments/serveWalletRequest';
 import { runSweeps } from './runSweeps';
@@ -20,7 +21,12 @@ export function createFunctions(
   createServices: () => Services,
   options: GlobalOptions = {},
 ): Record<string, unknown> {
-  setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCES, ...options });
+  setGlobalOptions({
+    region: FUNCTIONS_REGION,
+    maxInstances: MAX_INSTANCES,
+    memory: '512MiB',
+    ...options,
+  });
   const app = initializeApp();
   let context: Context | undefined;
   const getContext = (): Context => (context ??= createContext(app, createServices()));
@@ -29,7 +35,11 @@ export function createFunctions(
 
   return {
     account: createCallable('account'),
+    catalogue: createCallable('catalogue'),
     bookings: createCallable('bookings'),
+    planning: createCallable('planning'),
+    staff: createCallable('staff'),
+    ...createTriggerFunctions(getContext),
     files: onRequest({ cors: true }, (request, response) =>
       serveFile(getContext(), request, response),
     ),

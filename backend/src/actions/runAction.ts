@@ -9,6 +9,7 @@ import {
 import type { z } from 'zod';
 import type { Context } from '../context';
 import { HANDLERS } from './handlers';
+import { runAudited } from './runAudited';
 import type { Caller, Identity } from './types';
 
 async function authorizeCaller(
@@ -26,23 +27,28 @@ async function authorizeCaller(
   return user;
 }
 
-function parseInput(schema: z.ZodType, input: unknown): unknown {
+function parseInput(schema: z.ZodType<object>, input: unknown): object {
   const { data, error } = schema.safeParse(input);
-  const issue = error?.issues[0];
-  if (!issue) return data;
-  const code = isErrorCode(issue.message) ? issue.message : 'invalid_input';
-  throw new ActionError(code, { field: issue.path.join('.') });
+  if (!error) return data;
+  const [issue] = error.issues;
+  const code = isErrorCode(issue?.message) ? issue.message : 'invalid_input';
+  throw new ActionError(code, { field: issue?.path.join('.') });
 }
 
 /** Checks the caller, parses the input and runs the action's handler. */
 export async function runAction<Name extends ActionName>(
   context: Context,
   name: Name,
-  input: unknown,
+  rawInput: unknown,
   identity: Identity,
 ): Promise<ActionOutput<Name>> {
-  const caller = await authorizeCaller(context, ACTIONS[name].access, identity);
+  const definition = ACTIONS[name];
+  const caller = await authorizeCaller(context, definition.access, identity);
+  const input = parseInput(definition.input, rawInput);
   // TypeScript cannot correlate the schema, caller and handler that one `name` selects.
   const handler = HANDLERS[name] as (...parameters: unknown[]) => Promise<ActionOutput<Name>>;
-  return handler(context, parseInput(ACTIONS[name].input, input), caller);
+  const runHandler = (): Promise<ActionOutput<Name>> => handler(context, input, caller);
+
+  if (definition.access !== 'admin' || 'isReadOnly' in definition) return runHandler();
+  return runAudited(context, { action: name, adminId: identity.userId ?? '', input }, runHandler);
 }

@@ -2,6 +2,7 @@ import { LIVE_STATUSES, findSaleError, isEventAllowed, type Booking } from '@gor
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../context';
 import { readRecords } from '../database/readRecords';
+import { findAvailableVoucher } from '../rewards/vouchers';
 
 /** Whether an expired booking, with its late deposit credited, can take its seats back. */
 export async function canReviveBooking(
@@ -21,6 +22,10 @@ export async function canReviveBooking(
   ]);
   if (!listing || !departure || !traveller || operator?.kycStatus !== 'verified') return false;
   if (findSaleError(listing, departure, booking.travellers, now)) return false;
+
+  const { voucherId } = booking;
+  if (voucherId && !(await findAvailableVoucher(context, transaction, voucherId, traveller.id)))
+    return false;
 
   const rebookings = await transaction.get(
     collections.bookings

@@ -2,6 +2,7 @@ import {
   ActionError,
   applyBookingEvent,
   type Booking,
+  type BookingChange,
   type BookingEvent,
   type EventDetails,
 } from '@goreto/core';
@@ -15,6 +16,8 @@ interface ChangeRequest extends EventDetails {
   /** When set, the booking must belong to this party. */
   travellerId?: string;
   operatorId?: string;
+  /** Throws to refuse the change. */
+  assertChange?(change: BookingChange): void;
 }
 
 /** Applies one event in a transaction. Repeating the booking's latest event changes nothing. */
@@ -29,6 +32,7 @@ export function changeBooking(context: Context, request: ChangeRequest): Promise
     if (booking.history.at(-1)?.event === request.event) return booking;
 
     const change = applyBookingEvent(booking, request.event, context.clock.now(), request);
+    request.assertChange?.(change);
     commitBookingChange(context, transaction, change);
     return change.after;
   });

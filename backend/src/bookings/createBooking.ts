@@ -10,9 +10,10 @@ import {
 import type { Handler } from '../actions/types';
 import { requireService, type Context } from '../context';
 import { readRecords } from '../database/readRecords';
+import { createKeyedQueue } from '../database/runInQueue';
 import { assertPayable } from '../payments/walletLimits';
+import { requireAvailableVoucher, setVoucherBooking } from '../rewards/vouchers';
 import { deriveId, generateCode } from '../security/hashes';
-import { runInDepartureQueue, type SeatHint } from './departureQueue';
 import { addHold } from './holdLimits';
 
 const REFERENCE_LENGTH = 8;
@@ -21,6 +22,13 @@ type SeatRequest = ParsedActionInput<'bookings.create'> & {
   bookingId: string;
   travellerId: string;
 };
+
+/** What earlier requests in the queue saw. A hint only: another instance may have changed it. */
+interface SeatHint {
+  seatsLeft: number;
+}
+
+const runInDepartureQueue = createKeyedQueue<SeatHint>(() => ({ seatsLeft: Infinity }));
 
 function assertExpectedAmounts(booking: Booking, request: SeatRequest): void {
   const values = { totalPaisa: booking.totalPaisa, depositPaisa: booking.depositPaisa };
@@ -60,6 +68,9 @@ function holdSeats(context: Context, request: SeatRequest, hint?: SeatHint): Pro
     const operator = (await transaction.get(collections.operators.doc(listing.operatorId))).data();
     if (operator?.kycStatus !== 'verified') throw new ActionError('listing_unavailable');
 
+    const voucher = request.voucherId
+      ? await requireAvailableVoucher(context, transaction, request.voucherId, traveller.id)
+      : undefined;
     const booking = buildBooking({
       id: request.bookingId,
       reference: generateCode(REFERENCE_LENGTH),
@@ -69,6 +80,7 @@ function holdSeats(context: Context, request: SeatRequest, hint?: SeatHint): Pro
       listing,
       departure,
       travellers: request.travellers,
+      voucher,
       now,
     });
     assertExpectedAmounts(booking, request);
@@ -76,6 +88,7 @@ function holdSeats(context: Context, request: SeatRequest, hint?: SeatHint): Pro
 
     transaction.set(holdsReference, addHold(holds, booking));
     transaction.create(bookingReference, booking);
+    if (voucher) setVoucherBooking(context, transaction, voucher.id, booking.id);
     transaction.update(departureReference, {
       seatsTaken: departure.seatsTaken + booking.travellers,
     });

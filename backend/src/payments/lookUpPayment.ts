@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type EpochMs, type Payment } from '@goreto/core';
 import { requireService, type Context } from '../context';
 import { readRecords } from '../database/readRecords';
+import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { logFailure } from '../logFailure';
 import type { LookupResult } from './PaymentProvider';
 import { settleCompletedPayment, settleFailedPayment } from './settlePayment';
@@ -49,21 +50,26 @@ export async function lookUpPayment(context: Context, knownPayment: Payment): Pr
   const result = await queryWallet(context, knownPayment);
   const reference = context.collections.payments.doc(knownPayment.id);
 
-  return context.db.runTransaction(async (transaction) => {
-    const [stored, booking] = await readRecords(transaction, [
-      reference,
-      context.collections.bookings.doc(knownPayment.bookingId),
-    ]);
-    if (!stored || !booking) throw new Error(`Payment ${reference.id} or its booking is missing`);
-    if (stored.state !== 'initiated') return stored;
+  // One operator's payments contend for its invoice counter.
+  return runQueuedTransaction(
+    context,
+    `invoiceCounters/${knownPayment.operatorId}`,
+    async (transaction) => {
+      const [stored, booking] = await readRecords(transaction, [
+        reference,
+        context.collections.bookings.doc(knownPayment.bookingId),
+      ]);
+      if (!stored || !booking) throw new Error(`Payment ${reference.id} or its booking is missing`);
+      if (stored.state !== 'initiated') return stored;
 
-    const payment = applyLookupResult(stored, result, context.clock.now());
-    if (payment.state === 'completed') {
-      await settleCompletedPayment(context, transaction, booking, payment);
-    } else if (payment.state === 'failed') {
-      settleFailedPayment(context, transaction, booking, payment);
-    }
-    transaction.set(reference, payment);
-    return payment;
-  });
+      const payment = applyLookupResult(stored, result, context.clock.now());
+      if (payment.state === 'completed') {
+        await settleCompletedPayment(context, transaction, booking, payment);
+      } else if (payment.state === 'failed') {
+        settleFailedPayment(context, transaction, booking, payment);
+      }
+      transaction.set(reference, payment);
+      return payment;
+    },
+  );
 }

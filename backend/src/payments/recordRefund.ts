@@ -10,7 +10,8 @@ export function recordRefund(
   share: PaymentShare,
   cause: Refund['cause'],
 ): void {
-  const reference = context.collections.refunds.doc();
+  const reference = context.collections.refunds.doc(share.paymentId);
+  const now = context.clock.now();
   transaction.create(reference, {
     id: reference.id,
     bookingId: booking.id,
@@ -18,6 +19,9 @@ export function recordRefund(
     ...share,
     cause,
     state: 'pending',
-    createdAt: context.clock.now(),
+    attemptCount: 0,
+    nextAttemptAt: now,
+    transferReference: null,
+    createdAt: now,
   });
 }

@@ -6,9 +6,12 @@ import {
   type Payment,
 } from '@goreto/core';
 import type { Transaction } from 'firebase-admin/firestore';
+import { addBookingNotice } from '../bookings/addBookingNotice';
 import { canReviveBooking } from '../bookings/canReviveBooking';
 import { commitBookingChange } from '../bookings/commitBookingChange';
+import { saveBooking } from '../bookings/saveBooking';
 import type { Context } from '../context';
+import { createInvoice } from '../invoices/createInvoice';
 import { recordRefund } from './recordRefund';
 
 function closeAttempt(booking: Booking, payment: Payment): Booking {
@@ -37,7 +40,6 @@ export async function settleCompletedPayment(
   storedBooking: Booking,
   payment: Payment,
 ): Promise<void> {
-  const reference = context.collections.bookings.doc(storedBooking.id);
   const booking = closeAttempt(storedBooking, payment);
   const share = { paymentId: payment.id, amountPaisa: payment.receivedPaisa };
   const credited = creditBooking(booking, share);
@@ -46,12 +48,21 @@ export async function settleCompletedPayment(
 
   if (!(await isPaymentOwed(context, transaction, credited, payment))) {
     const refundedPaisa = booking.refundedPaisa + share.amountPaisa;
-    transaction.set(reference, { ...booking, refundedPaisa });
+    saveBooking(context, transaction, { ...booking, refundedPaisa });
     recordRefund(context, transaction, booking, share, 'not_owed');
+    addBookingNotice(
+      context,
+      transaction,
+      booking,
+      'traveller.payment_not_owed',
+      share.amountPaisa,
+    );
   } else if (isEventAllowed(credited, event, now)) {
-    commitBookingChange(context, transaction, applyBookingEvent(credited, event, now));
+    const { id, number, kind } = await createInvoice(context, transaction, credited, payment.kind);
+    const invoiced = { ...credited, invoices: [...credited.invoices, { id, number, kind }] };
+    commitBookingChange(context, transaction, applyBookingEvent(invoiced, event, now));
   } else {
-    transaction.set(reference, credited);
+    saveBooking(context, transaction, credited);
   }
 }
 
@@ -66,6 +77,6 @@ export function settleFailedPayment(
   if (payment.providerRef && isEventAllowed(booking, 'payment_refused', now)) {
     commitBookingChange(context, transaction, applyBookingEvent(booking, 'payment_refused', now));
   } else {
-    transaction.set(context.collections.bookings.doc(booking.id), booking);
+    saveBooking(context, transaction, booking);
   }
 }

@@ -1,7 +1,9 @@
 import { ActionError, MINUTE_MS, getAmountDue, type Payment } from '@goreto/core';
 import type { Handler } from '../actions/types';
+import { requireTravellerBooking } from '../bookings/requireTravellerBooking';
 import { requireService, type Context } from '../context';
 import { requireRecord } from '../database/readRecords';
+import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { logFailure } from '../logFailure';
 import { lookUpPayment } from './lookUpPayment';
 import { calculateNextPart } from './walletLimits';
@@ -14,9 +16,8 @@ const MAX_HISTORY_LENGTH = 100;
 function openAttempt(context: Context, bookingId: string, travellerId: string): Promise<Payment> {
   const { bookings, payments } = context.collections;
   const wallet = requireService(context, 'wallet');
-  return context.db.runTransaction(async (transaction) => {
-    const booking = await requireRecord(bookings.doc(bookingId), transaction);
-    if (booking.travellerId !== travellerId) throw new ActionError('not_found');
+  return runQueuedTransaction(context, bookings.doc(bookingId).path, async (transaction) => {
+    const booking = await requireTravellerBooking(context, transaction, bookingId, travellerId);
     const now = context.clock.now();
     const amountDue = getAmountDue(booking, now);
     if (!amountDue) throw new ActionError('nothing_to_pay');
@@ -28,6 +29,7 @@ function openAttempt(context: Context, bookingId: string, travellerId: string): 
       id: payments.doc().id,
       bookingId,
       travellerId,
+      operatorId: booking.operatorId,
       kind: amountDue.kind,
       amountPaisa: calculateNextPart(wallet, amountDue.amountPaisa),
       providerRef: null,
@@ -56,7 +58,7 @@ async function registerAttempt(context: Context, payment: Payment): Promise<void
   if (!started || started.state === 'failed') throw new ActionError('wallet_unavailable');
 
   const reference = context.collections.payments.doc(id);
-  await context.db.runTransaction(async (transaction) => {
+  await runQueuedTransaction(context, reference.path, async (transaction) => {
     const stored = await requireRecord(reference, transaction);
     // Of two concurrent calls the first wins, because its link may already be open.
     if (stored.providerRef) return;

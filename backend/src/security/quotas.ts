@@ -1,5 +1,6 @@
 import { ActionError, MINUTE_MS, type EpochMs } from '@goreto/core';
 import type { Context } from '../context';
+import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { computeKeyedHash } from './hashes';
 
 export interface QuotaPolicy {
@@ -16,7 +17,7 @@ async function updateUses(
 ): Promise<void> {
   const quotaId = computeKeyedHash(context.settings, 'quota', policy.name, subject);
   const reference = context.collections.quotas.doc(quotaId);
-  await context.db.runTransaction(async (transaction) => {
+  await runQueuedTransaction(context, reference.path, async (transaction) => {
     const now = context.clock.now();
     const storedUses = (await transaction.get(reference)).data()?.usedAt ?? [];
     const usedAt = update(storedUses.filter((time) => time > now - policy.windowMs));

@@ -7,10 +7,10 @@ import {
   signOut,
   type Auth,
 } from 'firebase/auth';
-import type { Firestore } from 'firebase/firestore';
+import { updateDoc, type Firestore } from 'firebase/firestore';
 import { getReference } from './firestore/references';
-import type { Observer, Unsubscribe } from './firestore/types';
-import { watchRecord } from './firestore/watch';
+import type { Unsubscribe } from './firestore/types';
+import { createRecordWatcher } from './firestore/watch';
 import { throwActionError } from './toActionError';
 
 interface AuthAccount {
@@ -25,8 +25,13 @@ export function createAccountApi(auth: Auth, db: Firestore) {
         onChange(account && { id: account.uid, displayName: account.displayName }),
       ),
 
-    watchUser: (userId: string, observer: Observer<User | null>): Unsubscribe =>
-      watchRecord(getReference(db, 'users', userId), observer),
+    watchUser: createRecordWatcher(db, 'users'),
+
+    updateProfile: (
+      userId: string,
+      changes: Partial<Pick<User, 'name' | 'phone' | 'language' | 'notifications'>>,
+    ): Promise<void> =>
+      updateDoc(getReference(db, 'users', userId), changes).catch(throwActionError),
 
     async signInWithToken(customToken: string): Promise<void> {
       await signInWithCustomToken(auth, customToken).catch(throwActionError);

@@ -1,9 +1,10 @@
-import type { Booking, NepalDate, Payment } from '@goreto/core';
+import type { Booking, NepalDate } from '@goreto/core';
 import { SEAT_HOLDING_STATUSES } from '@goreto/core/startup';
 import { limit, orderBy, where, type Firestore, type QueryConstraint } from 'firebase/firestore';
-import { buildQuery, getReference } from './firestore/references';
+import { buildQuery } from './firestore/references';
 import type { Observer, Unsubscribe } from './firestore/types';
-import { watchRecord, watchRecords } from './firestore/watch';
+import { createRecordWatcher, watchRecords } from './firestore/watch';
+import { createNewestWatcher } from './firestore/watchNewest';
 
 export type BookingTab = 'waiting' | 'upcoming' | 'past' | 'cancelled';
 export type BookingParty = 'travellerId' | 'operatorId';
@@ -33,8 +34,7 @@ function getTabConstraints({ tab, today }: BookingListRequest): QueryConstraint[
 
 export function createBookingQueries(db: Firestore) {
   return {
-    watchBooking: (bookingId: string, observer: Observer<Booking | null>): Unsubscribe =>
-      watchRecord(getReference(db, 'bookings', bookingId), observer),
+    watchBooking: createRecordWatcher(db, 'bookings'),
 
     watchBookings: (request: BookingListRequest, observer: Observer<Booking[]>): Unsubscribe =>
       watchRecords(
@@ -48,7 +48,8 @@ export function createBookingQueries(db: Firestore) {
         observer,
       ),
 
-    watchPayment: (paymentId: string, observer: Observer<Payment | null>): Unsubscribe =>
-      watchRecord(getReference(db, 'payments', paymentId), observer),
+    watchRefunds: createNewestWatcher(db, 'refunds'),
+    watchProblem: createRecordWatcher(db, 'problems'),
+    watchPayment: createRecordWatcher(db, 'payments'),
   };
 }

@@ -8,9 +8,9 @@ import type {
 } from '@goreto/core';
 import { documentId, limit, orderBy, where, type Firestore } from 'firebase/firestore';
 import { fetchPage, fetchRecords } from './firestore/fetch';
-import { buildQuery, getReference } from './firestore/references';
+import { buildQuery } from './firestore/references';
 import type { Observer, Page, PageCursor, Unsubscribe } from './firestore/types';
-import { watchRecord, watchRecords } from './firestore/watch';
+import { createRecordWatcher, watchRecords } from './firestore/watch';
 
 const LISTING_PAGE_SIZE = 20;
 
@@ -18,10 +18,12 @@ export interface ListingFilter {
   category?: Category;
   region?: RegionId;
   routeId?: string;
+  operatorId?: string;
 }
 
 interface DepartureRange {
   listingId: string;
+  statuses: Departure['status'][];
   fromDate: NepalDate;
   maxCount: number;
 }
@@ -53,19 +55,17 @@ export function createListingQueries(db: Firestore) {
         ),
       ),
 
-    watchDeparture: (departureId: string, observer: Observer<Departure | null>): Unsubscribe =>
-      watchRecord(getReference(db, 'departures', departureId), observer),
+    watchDeparture: createRecordWatcher(db, 'departures'),
 
-    watchListing: (listingId: string, observer: Observer<Listing | null>): Unsubscribe =>
-      watchRecord(getReference(db, 'listings', listingId), observer),
+    watchListing: createRecordWatcher(db, 'listings'),
 
-    watchOpenDepartures: (range: DepartureRange, observer: Observer<Departure[]>): Unsubscribe =>
+    watchDepartures: (range: DepartureRange, observer: Observer<Departure[]>): Unsubscribe =>
       watchRecords(
         buildQuery(
           db,
           'departures',
           where('listingId', '==', range.listingId),
-          where('status', '==', 'open'),
+          where('status', 'in', range.statuses),
           where('startDate', '>=', range.fromDate),
           orderBy('startDate'),
           limit(range.maxCount),

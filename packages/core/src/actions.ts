@@ -2,11 +2,17 @@ import type { z } from 'zod';
 import { accountActions } from './accounts/actions';
 import { bookingActions } from './bookings/actions';
 import type { DeclaredType } from './declareType';
+import { fileActions } from './files/actions';
+import { listingActions } from './listings/actions';
+import { operatorActions } from './operators/actions';
 import { paymentActions } from './payments/actions';
 
 export const ACTIONS = {
   ...accountActions,
   ...bookingActions,
+  ...fileActions,
+  ...listingActions,
+  ...operatorActions,
   ...paymentActions,
 };
 

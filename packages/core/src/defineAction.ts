@@ -12,6 +12,8 @@ export type ActionAccess = 'public' | 'authenticated' | 'user' | 'operator' | 'a
 
 interface ActionDefinition {
   access: ActionAccess;
+  /** Keeps an admin action that changes nothing out of the audit log. */
+  isReadOnly?: true;
   /** A custom zod message is an error code, so the form and the server report the same cause. */
   input: z.ZodType;
   output: TypeDeclaration<unknown>;

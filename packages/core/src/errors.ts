@@ -1,5 +1,6 @@
 import { ACCOUNT_ERROR_CODES } from './accounts/errors';
 import { BOOKING_ERROR_CODES } from './bookings/errors';
+import { LISTING_ERROR_CODES } from './listings/errors';
 import { PAYMENT_ERROR_CODES } from './payments/errors';
 
 const ERROR_CODES = [
@@ -14,8 +15,17 @@ const ERROR_CODES = [
   'required',
   'text_too_long',
   'phone_invalid',
+  'amount_unclear',
+  'amount_too_large',
+  'choose_one',
+  'date_required',
+  'date_in_past',
+  'date_too_far',
+  'end_before_start',
+  'already_settled',
   ...ACCOUNT_ERROR_CODES,
   ...BOOKING_ERROR_CODES,
+  ...LISTING_ERROR_CODES,
   ...PAYMENT_ERROR_CODES,
 ] as const;
 

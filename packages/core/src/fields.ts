@@ -1,9 +1,12 @@
 import { z } from 'zod';
 import type { ErrorCode } from './errors';
+import { parseRupees } from './money/parseRupees';
 import { collapseWhitespace } from './text/normalizeText';
 import { parsePhone } from './text/parsePhone';
 
 export const MAX_REASON_LENGTH = 500;
+/** One crore rupees. */
+const MAX_AMOUNT_PAISA = 1_000_000_000;
 
 /** A Firestore document id. The character set excludes path separators and reserved ids. */
 export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,199}$/);
@@ -37,3 +40,10 @@ export function createParagraphField(maxLength: number): z.ZodString {
 
 export const phoneField = createParsedField(parsePhone, 'phone_invalid');
 export const reasonField = createParagraphField(MAX_REASON_LENGTH);
+export const dateField = z.iso.date('date_required');
+
+/** Text such as `Rs. 45,000` or `60k`, parsed to paisa. */
+export const rupeesField = createParsedField(parseRupees, 'amount_unclear').refine(
+  (amountPaisa) => amountPaisa <= MAX_AMOUNT_PAISA,
+  'amount_too_large',
+);

@@ -12,3 +12,6 @@ export * from './listings/records';
 export * from './money/formatRupees';
 export * from './places/regions';
 export * from './files/photoUrl';
+export * from './markShapes';
+export * from './dates/formatBikramSambat';
+export * from './collectionUtils';

@@ -1,13 +1,15 @@
+import type { CollectionName, RecordOf } from '@goreto/core';
 import { ActionError } from '@goreto/core/startup';
 import {
   onSnapshot,
-  type DocumentReference,
   type DocumentSnapshot,
+  type Firestore,
   type Query,
   type QuerySnapshot,
   type SnapshotMetadata,
 } from 'firebase/firestore';
 import { toActionError } from '../toActionError';
+import { getReference } from './references';
 import type { Observer, Unsubscribe } from './types';
 
 /** A cached snapshot also precedes the server's while online, so it must persist to mean offline. */
@@ -46,18 +48,19 @@ export function watchRecords<Data>(query: Query<Data>, observer: Observer<Data[]
   );
 }
 
-/** Reports null for a document that is missing or that the rules hide; they do not say which. */
-export function watchRecord<Data>(
-  reference: DocumentReference<Data>,
-  observer: Observer<Data | null>,
-): Unsubscribe {
-  return watchSnapshots<DocumentSnapshot<Data>, Data | null>(
-    (onNext, onError) => onSnapshot(reference, LISTEN_OPTIONS, onNext, onError),
-    (snapshot) => snapshot.data() ?? null,
-    {
-      onData: (data) => observer.onData(data),
-      onError: (error) =>
-        error.code === 'forbidden' ? observer.onData(null) : observer.onError(error),
-    },
-  );
+/** Its watcher reports null for a document that is missing or that the rules hide. */
+export function createRecordWatcher<Name extends CollectionName>(
+  db: Firestore,
+  name: Name,
+): (id: string, observer: Observer<RecordOf<Name> | null>) => Unsubscribe {
+  return (id, observer) =>
+    watchSnapshots<DocumentSnapshot<RecordOf<Name>>, RecordOf<Name> | null>(
+      (onNext, onError) => onSnapshot(getReference(db, name, id), LISTEN_OPTIONS, onNext, onError),
+      (snapshot) => snapshot.data() ?? null,
+      {
+        onData: (data) => observer.onData(data),
+        onError: (error) =>
+          error.code === 'forbidden' ? observer.onData(null) : observer.onError(error),
+      },
+    );
 }

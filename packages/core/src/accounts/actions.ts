@@ -39,6 +39,11 @@ export const accountActions = defineActions({
     input: z.object({ phone: phoneField, code: signInCodeField }),
     output: declareType<{ customToken: string }>(),
   },
+  'account.setPushToken': {
+    access: 'user',
+    input: z.object({ pushToken: z.string().min(1).max(4096).nullable() }),
+    output: declareType<void>(),
+  },
   'account.createUser': {
     access: 'authenticated',
     input: z.object({

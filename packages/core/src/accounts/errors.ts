@@ -6,4 +6,7 @@ export const ACCOUNT_ERROR_CODES = [
   'sms_failed',
   'sign_in_refused',
   'referral_unknown',
+  'pan_invalid',
+  'document_required',
+  'submission_changed',
 ] as const;

@@ -2,12 +2,8 @@ import { DAY_MS, HOUR_MS, type EpochMs } from '../dates/durations';
 import { ActionError } from '../errors';
 import { findTransition, getDeadline, type Transition } from './bookingTable';
 import { debitBooking } from './credits';
-import {
-  SEAT_HOLDING_STATUSES,
-  type Booking,
-  type BookingEvent,
-  type PaymentShare,
-} from './records';
+import { holdsSeats, type Booking, type BookingEvent, type PaymentShare } from './records';
+import { getNextReminderTime } from './reminders';
 
 export const ANSWER_HOURS = 72;
 const MIN_TIME_TO_PAY_MS = DAY_MS;
@@ -29,7 +25,6 @@ export interface BookingChange {
   refunds: PaymentShare[];
   /** Added to the departure's `seatsTaken`. */
   seatDelta: number;
-  issuesInvoice: boolean;
 }
 
 function calculateRefund(booking: Booking, transition: Transition, awardedPaisa = 0): number {
@@ -46,7 +41,7 @@ function calculateRefund(booking: Booking, transition: Transition, awardedPaisa 
 }
 
 function countHeldSeats(booking: Booking): number {
-  return SEAT_HOLDING_STATUSES.some((status) => status === booking.status) ? booking.travellers : 0;
+  return holdsSeats(booking) ? booking.travellers : 0;
 }
 
 /** Pure, so screens preview with it. Throws `status_conflict` when the table has no matching row. */
@@ -73,6 +68,7 @@ export function applyBookingEvent(
     after.payBy = Math.max(before.payBy, now + MIN_TIME_TO_PAY_MS);
   }
   after.deadlineAt = getDeadline(after);
+  after.nextReminderAt = getNextReminderTime(after, now);
 
   return {
     event,
@@ -82,6 +78,5 @@ export function applyBookingEvent(
     refundPaisa,
     refunds,
     seatDelta: countHeldSeats(after) - countHeldSeats(before),
-    issuesInvoice: transition.issuesInvoice ?? false,
   };
 }

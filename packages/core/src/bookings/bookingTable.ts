@@ -48,19 +48,18 @@ export interface Transition {
   to: BookingStatus;
   /** `balance` is whatever was paid above the deposit; `awarded` is an amount set by an admin. */
   refund?: 'all' | 'balance' | 'awarded';
-  issuesInvoice?: true;
 }
 
 /** The life cycle of a booking. The first row that matches applies. */
 // prettier-ignore
 export const BOOKING_TABLE: readonly Transition[] = [
-  { from: ['pending_payment'], event: 'deposit_covered', when: ['depositPaid'], to: 'deposit_paid', issuesInvoice: true },
+  { from: ['pending_payment'], event: 'deposit_covered', when: ['depositPaid'], to: 'deposit_paid' },
   { from: ['pending_payment'], event: 'payment_refused', to: 'pending_payment' },
   { from: ['pending_payment'], event: 'hold_expired', when: ['pastDeadline'], to: 'expired', refund: 'all' },
   { from: ['pending_payment'], event: 'traveller_cancelled', to: 'cancelled', refund: 'all' },
 
   // Wallet links outlive the hold. The server also requires the seats to be still on sale.
-  { from: ['expired'], event: 'deposit_covered', when: ['depositPaid', 'withinLateWindow'], to: 'deposit_paid', issuesInvoice: true },
+  { from: ['expired'], event: 'deposit_covered', when: ['depositPaid', 'withinLateWindow'], to: 'deposit_paid' },
 
   { from: ['deposit_paid'], event: 'operator_confirmed', when: ['beforeDeadline', 'totalPaid'], to: 'fully_paid' },
   { from: ['deposit_paid'], event: 'operator_confirmed', when: ['beforeDeadline'], to: 'confirmed' },
@@ -69,7 +68,7 @@ export const BOOKING_TABLE: readonly Transition[] = [
   // The full refund is owed from answerBy on, even if the sweep has not run yet.
   { from: ['deposit_paid'], event: 'traveller_cancelled', when: ['pastDeadline'], to: 'cancelled', refund: 'all' },
 
-  { from: ['confirmed'], event: 'balance_covered', when: ['totalPaid'], to: 'fully_paid', issuesInvoice: true },
+  { from: ['confirmed'], event: 'balance_covered', when: ['totalPaid'], to: 'fully_paid' },
   { from: ['confirmed'], event: 'payment_refused', to: 'confirmed' },
   { from: ['confirmed'], event: 'balance_overdue', when: ['pastDeadline'], to: 'cancelled', refund: 'balance' },
   { from: ['deposit_paid', 'confirmed'], event: 'traveller_cancelled', to: 'cancelled', refund: 'balance' },

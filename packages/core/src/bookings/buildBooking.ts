@@ -17,7 +17,7 @@ export interface BookingRequest {
   listing: Listing;
   departure: Departure;
   travellers: number;
-  discountPaisa?: number;
+  voucher?: { id: string; discountPaisa: number };
   now: EpochMs;
 }
 
@@ -41,7 +41,8 @@ function copyTrip(listing: Listing, operatorPhone: string): BookedTrip {
 
 /** A new booking in `pending_payment`. */
 export function buildBooking(request: BookingRequest): Booking {
-  const { traveller, listing, departure, travellers, discountPaisa, now } = request;
+  const { traveller, listing, departure, travellers, voucher, now } = request;
+  const discountPaisa = voucher?.discountPaisa;
   const { pricePaisa } = listing;
   const { startDate } = departure;
   const quote = quoteBooking({
@@ -67,6 +68,8 @@ export function buildBooking(request: BookingRequest): Booking {
     startAt: toInstant(startDate, listing.startTime),
     travellers,
     pricePaisa,
+    guests: [],
+    voucherId: voucher?.id ?? null,
     discountPaisa: quote.discountPaisa,
     totalPaisa: quote.totalPaisa,
     depositPaisa: quote.depositPaisa,
@@ -81,6 +84,9 @@ export function buildBooking(request: BookingRequest): Booking {
     answerBy: null,
     payBy: getEndOfDay(quote.balanceDueDate),
     deadlineAt: holdExpiresAt,
+    nextReminderAt: null,
+    invoices: [],
+    problemState: null,
     history: [{ event: 'booked', at: now, refundPaisa: 0, reason: null }],
     createdAt: now,
   };

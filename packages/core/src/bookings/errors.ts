@@ -11,4 +11,7 @@ export const BOOKING_ERROR_CODES = [
   'too_many_holds',
   'too_many_lapsed_holds',
   'status_conflict',
+  'refund_changed',
+  'voucher_unavailable',
+  'problem_not_allowed',
 ] as const;

@@ -4,4 +4,6 @@ export * from './bookingTable';
 export * from './buildBooking';
 export * from './credits';
 export * from './getAmountDue';
+export * from './problemWindow';
 export * from './quoteBooking';
+export * from './reminders';

@@ -2,6 +2,8 @@ import type { EpochMs } from '../dates/durations';
 import type { NepalDate } from '../dates/nepalDate';
 import { declareType } from '../declareType';
 import type { Listing } from '../listings/records';
+import type { PaymentKind } from '../payments/records';
+import type { ProblemState } from '../staff/records';
 
 export const LIVE_STATUSES = [
   'pending_payment',
@@ -58,6 +60,12 @@ export interface PaymentShare {
   amountPaisa: number;
 }
 
+/** A member of the party, for permits. */
+export interface Guest {
+  name: string;
+  nationality: string;
+}
+
 export interface Booking {
   id: string;
   /** A short code to read over the phone. */
@@ -73,7 +81,9 @@ export interface Booking {
   endDate: NepalDate;
   startAt: EpochMs;
   travellers: number;
+  guests: Guest[];
   pricePaisa: number;
+  voucherId: string | null;
   discountPaisa: number;
   totalPaisa: number;
   depositPaisa: number;
@@ -92,6 +102,9 @@ export interface Booking {
   payBy: EpochMs;
   /** When the current status times out. The sweep queries this field. */
   deadlineAt: EpochMs | null;
+  nextReminderAt: EpochMs | null;
+  invoices: { id: string; number: string; kind: PaymentKind }[];
+  problemState: ProblemState | null;
   history: HistoryEntry[];
   createdAt: EpochMs;
 }
@@ -104,6 +117,10 @@ export interface TravellerHolds {
 
 export function isLive({ status }: Pick<Booking, 'status'>): boolean {
   return LIVE_STATUSES.some((liveStatus) => liveStatus === status);
+}
+
+export function holdsSeats({ status }: Pick<Booking, 'status'>): boolean {
+  return SEAT_HOLDING_STATUSES.some((holdingStatus) => holdingStatus === status);
 }
 
 export function getLatestEntry({ id, history }: Booking): HistoryEntry {

@@ -34,6 +34,15 @@ export function fromLocalDate(localDate: Date): NepalDate {
   return formatISO(localDate, { representation: 'date' });
 }
 
+/** The same time of day in the device's zone, for time pickers. */
+export function toLocalTime(time: NepalTime): Date {
+  return parseISO(`2000-01-01T${time}`);
+}
+
+export function fromLocalTime(localDate: Date): NepalTime {
+  return formatISO(localDate, { representation: 'time' }).slice(0, 5);
+}
+
 export function addCalendarDays(date: NepalDate, dayCount: number): NepalDate {
   return fromLocalDate(addDays(toLocalDate(date), dayCount));
 }

@@ -1,5 +1,6 @@
 import type { i18n as I18n, ResourceLanguage } from 'i18next';
 import type { Language } from '../accounts/records';
+import { formatBikramSambat, formatBothCalendars } from '../dates/formatBikramSambat';
 import {
   formatDate,
   formatDateTime,
@@ -33,6 +34,8 @@ export function configureI18n(
     number: (value, language) => formatNumber(value, getLocale(language)),
     date: formatDate,
     weekdate: formatDateWithWeekday,
+    bikramsambat: formatBikramSambat,
+    bothcalendars: formatBothCalendars,
     time: formatTime,
     datetime: formatDateTime,
     deadline: formatDeadline,

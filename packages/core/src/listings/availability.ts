@@ -48,3 +48,12 @@ export function findSaleError(
   }
   return findSeatError(departure, travellers);
 }
+
+/** Each month's last open departure that has a seat left. */
+export function listLastOpenDates(departures: Departure[]): NepalDate[] {
+  const dates = departures
+    .filter((departure) => departure.status === 'open' && countSeatsLeft(departure) > 0)
+    .map(({ startDate }) => startDate)
+    .sort();
+  return [...new Map(dates.map((date) => [date.slice(0, 7), date])).values()];
+}

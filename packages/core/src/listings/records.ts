@@ -30,6 +30,11 @@ export interface RouteDay {
   sleepAltitudeM: number;
 }
 
+export interface PastPrice {
+  pricePaisa: number;
+  endedAt: EpochMs;
+}
+
 export interface Listing {
   id: string;
   operatorId: string;
@@ -40,11 +45,15 @@ export interface Listing {
   region: RegionId;
   /** The known route that a trek follows. */
   routeId: string | null;
+  /** The point that the forecast is for. */
+  placeName: string;
+  altitudeM: number;
   lat: number;
   lon: number;
   description: string;
   /** The final price per person. */
   pricePaisa: number;
+  pastPrices: PastPrice[];
   /** For a stay, the number of nights. */
   days: number;
   maxAltitudeM: number | null;
@@ -65,6 +74,14 @@ export interface Listing {
   publishedAt: EpochMs | null;
   ratingAvg: number;
   ratingCount: number;
+  ratingSum: number;
+  /** Why staff took the listing off sale. */
+  unpublishReason: string | null;
+  /** What search queries match. */
+  terms: string[];
+  /** Each month's last departure on sale, so that search can filter by month without more reads. */
+  lastOpenDates: NepalDate[];
+  updatedAt: EpochMs;
 }
 
 export interface Departure {
@@ -76,6 +93,9 @@ export interface Departure {
   seatsTaken: number;
   /** Only an `open` departure is on sale. */
   status: 'open' | 'closed' | 'cancelled' | 'archived';
+  cancelReason: string | null;
+  /** It is cancelled, and some of its bookings are not yet. */
+  isRefundPending: boolean;
 }
 
 /** A region's published listings, kept by the server so that a tile costs one read. */
@@ -96,7 +116,32 @@ export function getDepartureId(listingId: string, startDate: NepalDate): string 
   return `${listingId}_${startDate}`;
 }
 
+export function buildDeparture(
+  { id: listingId, operatorId }: Listing,
+  startDate: NepalDate,
+  capacity: number,
+): Departure {
+  return {
+    id: getDepartureId(listingId, startDate),
+    listingId,
+    operatorId,
+    startDate,
+    capacity,
+    seatsTaken: 0,
+    status: 'open',
+    cancelReason: null,
+    isRefundPending: false,
+  };
+}
+
 /** A stay's departure is a check-in day, its seats are beds, and its length is in nights. */
 export function isStay(category: Category): boolean {
   return category === 'hotel' || category === 'homestay';
+}
+
+export function calculateAverageRating({
+  ratingSum,
+  ratingCount,
+}: Pick<Listing, 'ratingSum' | 'ratingCount'>): number {
+  return ratingCount === 0 ? 0 : ratingSum / ratingCount;
 }

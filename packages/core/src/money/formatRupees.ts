@@ -25,3 +25,8 @@ export function formatRupees(amountPaisa: number, locale = 'en'): string {
   const fraction = paisa === 0 ? '' : `.${String(paisa).padStart(2, '0')}`;
   return `${amountPaisa < 0 ? '-' : ''}NPR ${rupees}${fraction}`;
 }
+
+/** The amount as someone would type it into a field. */
+export function formatRupeesForInput(amountPaisa: number): string {
+  return formatRupees(amountPaisa).replace('NPR ', '');
+}

@@ -13,6 +13,7 @@ export interface Payment {
   id: string;
   bookingId: string;
   travellerId: string;
+  operatorId: string;
   kind: PaymentKind;
   amountPaisa: number;
   /** Null until the wallet has accepted the attempt. */
@@ -33,6 +34,7 @@ export interface Payment {
 
 export type RefundState = 'pending' | 'done' | 'needs_person';
 
+/** A payment is refunded at most once, so a refund has its payment's id. */
 export interface Refund {
   id: string;
   bookingId: string;
@@ -42,6 +44,11 @@ export interface Refund {
   /** `not_owed` is a late, double or wrong payment that never counted towards the booking. */
   cause: BookingEvent | 'not_owed';
   state: RefundState;
+  attemptCount: number;
+  /** Null unless the state is `pending`. */
+  nextAttemptAt: EpochMs | null;
+  /** Set when staff sent the money by hand. */
+  transferReference: string | null;
   createdAt: EpochMs;
 }
 

@@ -15,6 +15,14 @@ export const errors = {
     'Payments aren’t available right now, so nothing was booked or charged.',
   required: 'Please fill this in.',
   text_too_long: 'This is too long. Please shorten it.',
+  amount_unclear: 'Enter one amount in rupees, such as 45,000 or 45k.',
+  amount_too_large: 'The most that you can enter is NPR 10,000,000.',
+  choose_one: 'Choose at least one.',
+  date_required: 'Choose a date.',
+  date_in_past: 'That date has passed.',
+  date_too_far: 'Choose a date within the next two years.',
+  end_before_start: 'The last day is before the first day.',
+  already_settled: 'This has already been settled.',
   phone_invalid:
     'Enter a full phone number, such as 984 1234567. Outside Nepal, start with + and the country code.',
 
@@ -25,6 +33,10 @@ export const errors = {
   code_attempts_exhausted: 'Too many wrong tries. Ask for a new code.',
   sms_failed: 'We couldn’t send a text to that number. Check it and try again.',
   sign_in_refused: 'Sign-in was refused. Try again, or use the other way to sign in.',
+  pan_invalid: 'A PAN has 9 digits. Leave it empty if you have none.',
+  document_required: 'Add a photo of this document.',
+  submission_changed:
+    'The operator has sent new details since you opened this. Review those instead.',
   referral_unknown: 'We don’t know that referral code. Correct it, or leave it empty.',
 
   departure_required: 'Choose a date.',
@@ -42,7 +54,33 @@ export const errors = {
   hold_exists: 'You already have an unpaid booking for this date. Pay for it or cancel it first.',
   too_many_holds: 'You have {{limit}} unpaid bookings. Pay for one or cancel one first.',
   too_many_lapsed_holds: 'Too many of your bookings went unpaid today. Try again tomorrow.',
+  refund_changed:
+    'The amounts have just changed, so nothing was cancelled. Check them and try again.',
+  voucher_unavailable: 'That voucher is already in use. Check the new total and try again.',
+  problem_not_allowed:
+    'A problem can be reported once, from the start of a paid trip until 3 days after it ends.',
   status_conflict: 'This booking has changed, so that is no longer possible.',
+
+  verification_required: 'Can’t publish yet: verification required. Your draft is saved.',
+  place_required: 'Choose a route or a place.',
+  degrees_invalid: 'Enter decimal degrees, such as 27.98.',
+  outside_himalaya:
+    'That point is outside the Himalayan region. Check that latitude and longitude aren’t swapped.',
+  altitude_invalid: 'Enter whole metres up to 8,849, such as 3,440.',
+  max_altitude_too_low: 'This is lower than one of the nights on the route.',
+  days_out_of_range: 'Enter a number from 1 to 60.',
+  price_too_low: 'A price is at least NPR 100.',
+  photo_required: 'A published listing needs at least one photo.',
+  too_many_photos: 'A listing has up to 10 photos.',
+  photo_invalid: 'That file isn’t a photo that we can read. Choose another.',
+  photo_too_large: 'That photo is too large, even after shrinking. Choose another.',
+  camera_denied: 'Goreto isn’t allowed to use the camera. Allow it in your phone’s settings.',
+  capacity_out_of_range: 'Enter a number from 1 to 500.',
+  capacity_below_taken: 'Capacity can’t be below the {{seatsTaken}} already booked.',
+  series_too_long: 'A series covers up to a year.',
+  departure_exists: 'There is no new date to add. Those dates already have departures.',
+  departure_has_guests: 'This date has bookings. Close its sales, or cancel it and refund them.',
+  departure_cancelled: 'This departure has been cancelled.',
 
   nothing_to_pay: 'There is nothing to pay on this booking now.',
   too_many_attempts: 'Too many payments were tried on this booking. Contact Goreto for help.',

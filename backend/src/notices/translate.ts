@@ -1,0 +1,10 @@
+import { configureI18n, type Language } from '@goreto/core';
+import { sharedCatalogue } from '@goreto/core/locales/en';
+import { createInstance } from 'i18next';
+
+const i18n = createInstance();
+configureI18n(i18n, sharedCatalogue);
+
+export function translate(language: Language, key: string, values: object = {}): string {
+  return i18n.t(key, { lng: language, replace: values });
+}

@@ -1,0 +1,6 @@
+import { splitWords } from '@goreto/core';
+
+/** The same for `2617/075`, `2617-075` and `२६१७ / ०७५`. */
+export function getRegistrationKey(registrationNo: string): string {
+  return splitWords(registrationNo).join('');
+}

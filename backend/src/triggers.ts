@@ -1,0 +1,41 @@
+import { holdsSeats, type CollectionName, type RecordOf } from '@goreto/core';
+import type { Context } from './context';
+import { handleSeatChange } from './listings/handleSeatChange';
+import { updateRegionSummary } from './listings/updateRegionSummary';
+import { deliverNotice } from './notices/deliverNotice';
+
+/**
+ * Events arrive at least once and in any order. So a trigger uses the two records only to decide
+ * whether to act, and then reads the current state.
+ */
+export interface Trigger<Data> {
+  event: 'created' | 'updated';
+  run(context: Context, after: Data, before: Data): Promise<void>;
+}
+
+export const TRIGGERS: { [Name in CollectionName]?: Trigger<RecordOf<Name>> } = {
+  notices: { event: 'created', run: (context, notice) => deliverNotice(context, notice.id) },
+
+  bookings: {
+    event: 'updated',
+    async run(context, after, before) {
+      if (holdsSeats(after) !== holdsSeats(before) || after.status === 'deposit_paid') {
+        await handleSeatChange(context, after);
+      }
+    },
+  },
+
+  listings: {
+    event: 'updated',
+    async run(context, after, before) {
+      if (
+        after.status !== before.status ||
+        after.region !== before.region ||
+        after.photos[0] !== before.photos[0]
+      ) {
+        for (const region of new Set([before.region, after.region]))
+          await updateRegionSummary(context, region);
+      }
+    },
+  },
+};

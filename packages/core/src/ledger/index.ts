@@ -1,0 +1,2 @@
+export * from './buildLedgerEntry';
+export * from './records';
