@@ -1,5 +1,5 @@
 const UNTRANSPILED_PACKAGES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|firebase|@firebase';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|firebase|@firebase|csv-stringify';
 
 function createProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);

@@ -1,11 +1,13 @@
 import type { GoretoClient } from '@goreto/client';
-import type { Clock } from '@goreto/core';
+import type { Clock, PushReceiver } from '@goreto/core';
 import type { DeviceServices } from './device/types';
 
 /** What an entry point hands in. */
 export interface AppServices extends DeviceServices {
   clock: Clock;
   functionsUrl: string;
+  /** Without it, notices still arrive in the app. */
+  push?: PushReceiver;
   /** Loads Firebase. Called after the first frame, so the saved Home never waits for it. */
   connect(): Promise<GoretoClient>;
 }

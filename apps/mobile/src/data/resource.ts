@@ -8,7 +8,7 @@ export interface Resource<Data> {
   data: Data | undefined;
   error: Error | null;
   /** When `data` came from the server. */
-  updatedAt: EpochMs | undefined;
+  updatedAt?: EpochMs;
   refresh(): Promise<unknown>;
 }
 

@@ -73,3 +73,14 @@ export function useLiveList<Item>(
     },
   };
 }
+
+/** One live record. Nothing loads while `id` is missing. */
+export function useLiveRecord<Data>(
+  name: string,
+  id: string | null | undefined,
+  selectWatcher: (client: GoretoClient) => (id: string, observer: Observer<Data>) => Unsubscribe,
+): Resource<Data> {
+  return useLiveQuery<Data>([name, id], (client, observer) =>
+    id ? selectWatcher(client)(id, observer) : () => undefined,
+  );
+}

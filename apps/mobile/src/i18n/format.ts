@@ -8,6 +8,9 @@ export const formatMoney = (value: number): string => t('format.money', { value 
 export const formatAltitude = (value: number): string => t('format.altitude', { value });
 export const formatDay = (value: NepalDate): string => t('format.date', { value });
 export const formatWeekday = (value: NepalDate): string => t('format.weekdate', { value });
+export const formatBothCalendars = (value: NepalDate): string =>
+  t('format.bothCalendars', { value });
+export const formatBikramSambat = (value: NepalDate): string => t('format.bikramSambat', { value });
 export const formatTimeOfDay = (value: NepalTime): string => t('format.time', { value });
 export const formatInstant = (value: EpochMs): string => t('format.datetime', { value });
 

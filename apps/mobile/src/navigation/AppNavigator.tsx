@@ -6,7 +6,7 @@ import { t } from 'i18next';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { getClient } from '../data/client';
-import { useUser } from '../stores/session';
+import { useActiveRole } from '../stores/activeRole';
 import { colors, radii } from '../theme';
 import { CapsuleTabBar } from './CapsuleTabBar';
 import { createScreen, loadDeferredScreens } from './createScreen';
@@ -28,6 +28,7 @@ const Drawer = createDrawerNavigator<DrawerParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
 const DrawerMenu = createScreen('DrawerMenu');
+const BackgroundTasks = createScreen('BackgroundTasks', () => null);
 const pageNames = Object.keys(PAGE_PATHS) as PageName[];
 const routeNames = [...pageNames, ...(Object.keys(TABS) as TabName[])];
 const screens = Object.fromEntries(
@@ -35,7 +36,7 @@ const screens = Object.fromEntries(
 ) as Record<PageName | TabName, ComponentType>;
 
 function TabNavigator(): ReactNode {
-  const { role } = useUser();
+  const role = useActiveRole();
   return (
     <Tab.Navigator
       tabBar={(props) => <CapsuleTabBar {...props} />}
@@ -76,6 +77,7 @@ export function AppNavigator(): ReactNode {
           <Stack.Screen key={name} name={name} component={screens[name]} />
         ))}
       </Stack.Navigator>
+      <BackgroundTasks />
     </NavigationContainer>
   );
 }

@@ -36,7 +36,6 @@ export function SessionGate(): ReactNode {
             <ResourceFallback
               resource={{
                 data: undefined,
-                updatedAt: undefined,
                 error: session.error,
                 refresh: reconnect,
               }}

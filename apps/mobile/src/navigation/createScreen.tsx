@@ -28,20 +28,21 @@ function PendingScreen(): ReactNode {
   return (
     <CenteredPage>
       {error && (
-        <ResourceFallback
-          resource={{ data: undefined, updatedAt: undefined, error, refresh: loadDeferredScreens }}
-        />
+        <ResourceFallback resource={{ data: undefined, error, refresh: loadDeferredScreens }} />
       )}
     </CenteredPage>
   );
 }
 
 /** A component that renders the named screen once its code has loaded. */
-export function createScreen(name: keyof Screens): ComponentType {
+export function createScreen(
+  name: keyof Screens,
+  Fallback: ComponentType = PendingScreen,
+): ComponentType {
   return function Screen(props: object): ReactNode {
     useLanguage();
     const screens = useScreens((state) => state.screens);
-    const Component = (screens[name] ?? PendingScreen) as ComponentType;
+    const Component = (screens[name] ?? Fallback) as ComponentType;
     return <Component {...props} />;
   };
 }

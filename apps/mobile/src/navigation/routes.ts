@@ -10,6 +10,16 @@ export type PageParams = {
   ListingDetail: { listingId: string };
   BookingForm: { listingId: string; departureId?: string };
   BookingDetail: { bookingId: string };
+  Guests: { bookingId: string };
+  Notices: undefined;
+  Verification: undefined;
+  Earnings: undefined;
+  OperatorProfile: { operatorId: string };
+  ListingWizard: { listingId: string } | undefined;
+  ManageListing: { listingId: string };
+  AddDepartures: { listingId: string };
+  ManageDeparture: { departureId: string };
+  OperatorReview: { operatorId: string };
 };
 
 export type PageName = keyof PageParams;
@@ -21,6 +31,16 @@ export const PAGE_PATHS: Record<PageName, string> = {
   ListingDetail: 'listings/:listingId',
   BookingForm: 'listings/:listingId/book',
   BookingDetail: 'bookings/:bookingId',
+  Guests: 'bookings/:bookingId/guests',
+  Notices: 'notices',
+  Verification: 'verification',
+  Earnings: 'operator/earnings',
+  OperatorProfile: 'operators/:operatorId',
+  ListingWizard: 'operator/edit-listing',
+  ManageListing: 'operator/listings/:listingId',
+  AddDepartures: 'operator/listings/:listingId/add-dates',
+  ManageDeparture: 'operator/departures/:departureId',
+  OperatorReview: 'admin/operators/:operatorId',
 };
 
 export type TabParams = Record<TabName, undefined>;

@@ -1,10 +1,24 @@
 // Every screen but Home. This module loads after the first frame.
+export { BackgroundTasks } from '../background/BackgroundTasks';
 export { DrawerMenu } from '../navigation/DrawerMenu';
 export { CreateProfileScreen } from './account/CreateProfileScreen';
 export { SignInScreen } from './account/SignInScreen';
+export { OperatorReviewScreen } from './admin/OperatorReviewScreen';
+export { VerificationQueueScreen } from './admin/VerificationQueueScreen';
 export { BookingDetailScreen } from './bookings/BookingDetailScreen';
 export { BookingFormScreen } from './bookings/BookingFormScreen';
 export { IncomingBookingsScreen, TripsScreen } from './bookings/BookingListScreens';
+export { GuestsScreen } from './bookings/GuestsScreen';
+export { ListingWizardScreen } from './listingWizard/ListingWizardScreen';
 export { BrowseScreen } from './listings/BrowseScreen';
 export { ListingDetailScreen } from './listings/ListingDetailScreen';
 export { PlaceSearchScreen } from './listings/PlaceSearchScreen';
+export { AddDeparturesScreen } from './myListings/AddDeparturesScreen';
+export { ManageDepartureScreen } from './myListings/ManageDepartureScreen';
+export { ManageListingScreen } from './myListings/ManageListingScreen';
+export { MyListingsScreen } from './myListings/MyListingsScreen';
+export { NoticesScreen } from './notices/NoticesScreen';
+export { EarningsScreen } from './operator/EarningsScreen';
+export { OperatorHomeScreen } from './operator/OperatorHomeScreen';
+export { OperatorProfileScreen } from './operator/OperatorProfileScreen';
+export { VerificationScreen } from './verification/VerificationScreen';

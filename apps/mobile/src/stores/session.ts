@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { subscribeWithClient } from '../data/client';
 import { queryClient } from '../data/queryClient';
 import { DEVICE_OWNER, readOffline, removeUserFiles, writeOffline } from '../offline/offlineCopy';
+import { getServices } from '../services';
 
 type Session =
   | { status: 'loading' | 'signedOut'; user?: undefined }
@@ -37,6 +38,7 @@ function setSession(session: Session): void {
   if (session.status === 'signedOut' || (user && user.id !== previousUserId)) {
     queryClient.clear();
     removeUserFiles(user?.id ?? null);
+    getServices().sharing.removeFiles();
   }
 }
 

@@ -8,6 +8,7 @@ import { Text } from './Text';
 interface FactProps {
   label: string;
   value: string;
+  note?: string;
 }
 
 /** A label at the left and its value at the right, as on a receipt. */
@@ -17,22 +18,22 @@ export function FactRow(props: FactProps & { isTotal?: boolean; color?: ColorNam
       <Text variant={props.isTotal ? 'heading' : 'body'} grow>
         {props.label}
       </Text>
-      <Text
-        variant={props.isTotal ? 'heading' : 'strong'}
-        color={props.color}
-        align="right"
-        style={styles.value}
-      >
-        {props.value}
-      </Text>
+      <Column style={styles.value}>
+        <Text variant={props.isTotal ? 'heading' : 'strong'} color={props.color} align="right">
+          {props.value}
+        </Text>
+        {props.note !== undefined && (
+          <Text variant="caption" align="right">
+            {props.note}
+          </Text>
+        )}
+      </Column>
     </Row>
   );
 }
 
 /** A small label over its value, beside an icon square. */
-export function IconFact(
-  props: FactProps & { icon: IconName; tone?: Tone; note?: string },
-): ReactNode {
+export function IconFact(props: FactProps & { icon: IconName; tone?: Tone }): ReactNode {
   return (
     <Row accessible gap="md">
       <IconSquare name={props.icon} tone={props.tone} />

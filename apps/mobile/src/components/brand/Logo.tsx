@@ -1,9 +1,9 @@
+import { MARK_SHAPES } from '@goreto/core/startup';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Path, Svg } from 'react-native-svg';
 import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
-import { MARK_SHAPES } from './markShapes';
 
 export function Logo({ isLarge = false }: { isLarge?: boolean }): ReactNode {
   const size = isLarge ? 52 : 32;

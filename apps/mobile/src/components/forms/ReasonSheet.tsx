@@ -9,7 +9,7 @@ import { FormError } from './FormError';
 import { TextField } from './TextField';
 import { useActionForm } from './useActionForm';
 
-interface ReasonSheetProps {
+export interface ReasonSheetProps {
   title: string;
   message: string;
   submitLabel: string;

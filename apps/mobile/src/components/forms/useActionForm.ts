@@ -1,5 +1,6 @@
 import { ActionError } from '@goreto/core';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import {
   get,
   useForm,
@@ -19,6 +20,8 @@ interface ActionFormOptions<Values extends FieldValues> {
   defaultValues: DefaultValues<NoInfer<Values>>;
   /** Receives the values as typed. The server parses them with the same schema. */
   onSubmit(values: Values): Promise<unknown>;
+  /** Called after every edit, to save a draft. */
+  onChange?(values: Values): void;
 }
 
 export interface ActionForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -34,6 +37,21 @@ export function useActionForm<Values extends FieldValues>(
     resolver: zodResolver(options.schema, undefined, { raw: true }),
     defaultValues: options.defaultValues,
   });
+
+  const handleEdit = useEffectEvent((name: Path<Values>) => {
+    options.onChange?.(form.getValues());
+    // A wizard shows errors before any submission, and they must clear as they are corrected.
+    if (form.getFieldState(name).invalid) void form.trigger(name);
+  });
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name }) => name && handleEdit(name as Path<Values>),
+      }),
+    [subscribe],
+  );
 
   async function submitValues(values: Values): Promise<void> {
     try {

@@ -38,6 +38,17 @@ export const price = {
   stillToPay: 'Still to pay',
 };
 
+export const guests = {
+  title: 'Who is travelling',
+  hint: 'Operators need each person’s name and nationality for permits and check-in. Write them as on their ID.',
+  person: 'Person {{number}}',
+  nationality: 'Nationality',
+  missing_one: '1 name has not been given yet.',
+  missing_other: '{{count}} names have not been given yet.',
+  add: 'Add names',
+  edit: 'Edit names',
+};
+
 export const bookings = {
   mine: 'My bookings',
   incoming: 'Incoming bookings',
@@ -88,6 +99,27 @@ export const bookings = {
   toPay: 'To pay by wallet',
   pay: { deposit: 'Pay deposit', balance: 'Pay balance' },
   paymentRefused: 'The payment didn’t go through, and you weren’t charged. You can try again.',
+  holdLeft: '{{time}} left to pay',
+  partPaid:
+    'This amount is above your wallet’s limit, so it is paid in parts. Pay the next part to continue.',
+  checkingTitle: 'Checking your payment',
+  checkingMessage:
+    'Your wallet hasn’t confirmed {{amountPaisa, money}} yet. Don’t pay again; we keep checking and will tell you.',
+  checkingWithStaff:
+    'Your wallet hasn’t confirmed {{amountPaisa, money}} after a day. Goreto staff are following it up.',
+  checkAgain: 'Check now',
+  stillChecking: 'Your wallet hasn’t decided yet.',
+  refunds: 'Refunds',
+  notOwed: 'A payment that was late, repeated or the wrong amount',
+  downloadInvoice: 'Invoice {{number}}',
+  cancel: 'Cancel booking',
+  cancelTitle: 'Cancel this booking?',
+  cancelUnpaid: 'You have paid nothing. Your places will be released.',
+  cancelPreview:
+    'You get back {{refundPaisa, money}}.\nThe operator keeps {{keptPaisa, money}}.\nThis can’t be undone.',
+  cancelConfirm: 'Yes, cancel it',
+  cancelAndRefund: 'Cancel and refund',
+  keep: 'Keep my booking',
   confirm: 'Confirm booking',
   decline: 'Decline',
   declineTitle: 'Decline this booking?',

@@ -44,7 +44,6 @@ export const departures = {
   earlier: 'Earlier month',
   later: 'Later month',
   none: 'No dates are on sale right now.',
-  until: 'until {{endDate, date}}',
   full: 'Full',
   left: '{{count}} left',
   seatsLeft_one: '1 seat left',

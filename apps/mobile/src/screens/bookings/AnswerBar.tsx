@@ -1,8 +1,8 @@
 import { isEventAllowed, type Booking } from '@goreto/core';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, StickyBar } from '../../components';
-import { ReasonSheet } from '../../components/forms';
+import { ReasonButton } from '../../components/forms';
 import { callAction } from '../../data/client';
 import { useNow } from '../../data/useNow';
 import { useTask } from '../../data/useTask';
@@ -10,15 +10,21 @@ import { useTask } from '../../data/useTask';
 /** The operator's Confirm and Decline. */
 export function AnswerBar({ booking }: { booking: Booking }): ReactNode {
   const bookingId = booking.id;
-  const [isDeclining, setIsDeclining] = useState(false);
   const confirmTask = useTask(() => callAction('bookings.confirm', { bookingId }));
   if (!isEventAllowed(booking, 'operator_confirmed', useNow())) return null;
   return (
     <StickyBar>
-      <Button
-        variant="dangerOutline"
+      <ReasonButton
         label={t('bookings.decline')}
-        onPress={() => setIsDeclining(true)}
+        sheet={{
+          title: t('bookings.declineTitle'),
+          message: t('bookings.fullRefundWarning', {
+            name: booking.travellerName,
+            refundPaisa: booking.paidPaisa,
+          }),
+          submitLabel: t('bookings.declineAndRefund'),
+          onSubmit: (reason) => callAction('bookings.decline', { bookingId, reason }),
+        }}
       />
       <Button
         grow
@@ -26,18 +32,6 @@ export function AnswerBar({ booking }: { booking: Booking }): ReactNode {
         isBusy={confirmTask.isRunning}
         onPress={confirmTask.run}
       />
-      {isDeclining && (
-        <ReasonSheet
-          title={t('bookings.declineTitle')}
-          message={t('bookings.fullRefundWarning', {
-            name: booking.travellerName,
-            refundPaisa: booking.paidPaisa,
-          })}
-          submitLabel={t('bookings.declineAndRefund')}
-          onSubmit={(reason) => callAction('bookings.decline', { bookingId, reason })}
-          onClose={() => setIsDeclining(false)}
-        />
-      )}
     </StickyBar>
   );
 }

@@ -3,13 +3,18 @@ import type { ReactNode } from 'react';
 import { Card, Header, Page, ResourceBody, Touchable } from '../../components';
 import type { PageProps } from '../../navigation/routes';
 import { useUser } from '../../stores/session';
+import { useClearNotices } from '../notices/useUnreadNotices';
 import { AnswerBar } from './AnswerBar';
 import { BookingSummary } from './BookingCard';
 import { BookingFactsCard } from './BookingFactsCard';
 import { BookingStatusBanner } from './BookingStatusBanner';
+import { OperatorCancelButton, TravellerCancelButton } from './CancelButtons';
+import { GuestsCard } from './GuestsCard';
 import { HistoryCard } from './HistoryCard';
 import { PayBar } from './PayBar';
 import { PaymentCard } from './PaymentCard';
+import { PaymentStatusBanner, useProcessingPayment } from './PaymentStatusBanner';
+import { RefundsCard } from './RefundsCard';
 import { useBooking } from './useBooking';
 
 export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDetail'>): ReactNode {
@@ -17,6 +22,9 @@ export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDet
   const resource = useBooking(route.params.bookingId);
   const { data } = resource;
   const isTraveller = data?.travellerId === user.id;
+  const isOperator = data?.operatorId === user.id;
+  const processingPayment = useProcessingPayment(isTraveller ? data : null);
+  useClearNotices(`bookings/${route.params.bookingId}`);
   return (
     <Page>
       <Header
@@ -35,14 +43,19 @@ export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDet
               </Card>
             </Touchable>
             <BookingStatusBanner booking={booking} isTraveller={isTraveller} />
+            {isTraveller && <PaymentStatusBanner booking={booking} />}
             <PaymentCard booking={booking} />
+            {isTraveller && booking.refundedPaisa > 0 && <RefundsCard booking={booking} />}
             <BookingFactsCard booking={booking} isTraveller={isTraveller} />
+            <GuestsCard booking={booking} isTraveller={isTraveller} />
             <HistoryCard history={booking.history} />
+            {isTraveller && <TravellerCancelButton booking={booking} />}
+            {isOperator && <OperatorCancelButton booking={booking} />}
           </>
         )}
       </ResourceBody>
-      {data && isTraveller && <PayBar booking={data} />}
-      {data?.operatorId === user.id && <AnswerBar booking={data} />}
+      {isTraveller && !processingPayment && <PayBar booking={data} />}
+      {isOperator && <AnswerBar booking={data} />}
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button, Card, ScrollBody, Sheet, StickyBar } from '../../components';
 import { Field, FormError, PhoneField, PickerRow, StepperField } from '../../components/forms';
-import { formatLength, formatWeekday, joinFacts } from '../../i18n/format';
+import { formatBikramSambat, formatLength, formatWeekday, joinFacts } from '../../i18n/format';
 import { DeparturePicker } from '../departures/DeparturePicker';
 import { formatSeatsLeft } from '../departures/formatSeatsLeft';
 import { TripSummary } from '../listings/TripSummary';
@@ -46,7 +46,14 @@ export function BookingForm(props: BookingFormOptions): ReactNode {
             <PickerRow
               label={dateLabel}
               value={departure ? formatWeekday(departure.startDate) : t('bookingForm.chooseDate')}
-              note={departure ? formatSeatsLeft(listing, departure) : undefined}
+              note={
+                departure
+                  ? joinFacts(
+                      formatBikramSambat(departure.startDate),
+                      formatSeatsLeft(listing, departure),
+                    )
+                  : undefined
+              }
               isInvalid={fieldState.invalid}
               onPress={() => setIsPickerOpen(true)}
             />

@@ -1,8 +1,8 @@
 import type { BookingParty, BookingTab } from '@goreto/client';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { Page, RecordList, SegmentedControl, Text, Toolbar } from '../../components';
-import { TabHeader } from '../../navigation/TabHeader';
+import { RecordList, SegmentedControl } from '../../components';
+import { TabPage } from '../../navigation/TabPage';
 import { BookingCard } from './BookingCard';
 import { useBookingList } from './useBookingList';
 
@@ -29,21 +29,19 @@ interface BookingTabsProps {
 function BookingTabs({ title, party, tabs }: BookingTabsProps): ReactNode {
   const [tab, setTab] = useState(tabs[0]);
   return (
-    <Page>
-      <TabHeader />
-      <Toolbar>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
+    <TabPage
+      title={title}
+      toolbar={
         <SegmentedControl
           options={tabs}
           value={tab}
           getLabel={(option) => t(`bookings.tabs.${option}`)}
           onChange={setTab}
         />
-      </Toolbar>
+      }
+    >
       <BookingList key={tab} party={party} tab={tab} />
-    </Page>
+    </TabPage>
   );
 }
 

@@ -2,8 +2,9 @@ import { isLive, type Booking } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, Divider, FactRow } from '../../components';
-import { formatMoney, formatWeekday } from '../../i18n/format';
-import { PriceLines } from './QuoteCard';
+import { formatMoney } from '../../i18n/format';
+import { InvoiceButton } from './InvoiceButton';
+import { BalanceDueRow, PriceLines } from './QuoteCard';
 
 export function PaymentCard({ booking }: { booking: Booking }): ReactNode {
   const unpaidPaisa = isLive(booking) ? booking.totalPaisa - booking.paidPaisa : 0;
@@ -23,8 +24,11 @@ export function PaymentCard({ booking }: { booking: Booking }): ReactNode {
         <FactRow label={t('price.stillToPay')} value={formatMoney(unpaidPaisa)} />
       )}
       {unpaidPaisa > 0 && booking.balancePaisa > 0 && (
-        <FactRow label={t('price.balanceDue')} value={formatWeekday(booking.balanceDueDate)} />
+        <BalanceDueRow date={booking.balanceDueDate} />
       )}
+      {booking.invoices.map((invoice) => (
+        <InvoiceButton key={invoice.id} invoice={invoice} />
+      ))}
     </Card>
   );
 }

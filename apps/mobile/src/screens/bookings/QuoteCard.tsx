@@ -1,8 +1,8 @@
-import { DEPOSIT_PERCENT, type Booking, type Quote } from '@goreto/core';
+import { DEPOSIT_PERCENT, type Booking, type NepalDate, type Quote } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, Divider, FactRow, Text } from '../../components';
-import { formatMoney, formatWeekday } from '../../i18n/format';
+import { formatBikramSambat, formatMoney, formatWeekday } from '../../i18n/format';
 
 type PriceLinesProps = Pick<Booking, 'pricePaisa' | 'travellers' | 'discountPaisa' | 'totalPaisa'>;
 
@@ -26,6 +26,16 @@ export function PriceLines({
   );
 }
 
+export function BalanceDueRow({ date }: { date: NepalDate }): ReactNode {
+  return (
+    <FactRow
+      label={t('price.balanceDue')}
+      value={formatWeekday(date)}
+      note={formatBikramSambat(date)}
+    />
+  );
+}
+
 interface QuoteCardProps extends Pick<Booking, 'pricePaisa' | 'travellers'> {
   quote: Quote;
 }
@@ -46,7 +56,7 @@ export function QuoteCard({ quote, pricePaisa, travellers }: QuoteCardProps): Re
       {isPaidInFull ? (
         <Text variant="caption">{t('price.shortNotice')}</Text>
       ) : (
-        <FactRow label={t('price.balanceDue')} value={formatWeekday(quote.balanceDueDate)} />
+        <BalanceDueRow date={quote.balanceDueDate} />
       )}
     </Card>
   );

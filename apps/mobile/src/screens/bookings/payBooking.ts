@@ -1,8 +1,7 @@
-import { t } from 'i18next';
 import { create } from 'zustand';
 import { callAction } from '../../data/client';
 import { getServices } from '../../services';
-import { showErrorToast, showToast } from '../../stores/toast';
+import { showErrorToast } from '../../stores/toast';
 
 /** A store, because a payment starts on the booking form and ends on Booking detail. */
 export const usePayingBookingId = create<string | null>(() => null);
@@ -13,8 +12,7 @@ export async function payBooking(bookingId: string): Promise<void> {
   try {
     const { paymentId, payUrl } = await callAction('bookings.startPayment', { bookingId });
     if (payUrl) await getServices().openWallet(payUrl);
-    const payment = await callAction('bookings.checkPayment', { paymentId });
-    if (payment.state === 'failed') showToast(t('bookings.paymentRefused'), 'error');
+    await callAction('bookings.checkPayment', { paymentId });
   } catch (error) {
     showErrorToast(error);
   } finally {

@@ -1,7 +1,6 @@
 import {
   countSeatsLeft,
   formatMonthName,
-  getEndDate,
   isOnSale,
   type Departure,
   type Listing,
@@ -21,7 +20,7 @@ import {
 } from '../../components';
 import { useLiveQuery } from '../../data/useLiveQuery';
 import { useNow, useToday } from '../../data/useNow';
-import { formatWeekday } from '../../i18n/format';
+import { formatBikramSambat, formatWeekday } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { DepartureCalendar } from './DepartureCalendar';
 import { formatSeatsLeft } from './formatSeatsLeft';
@@ -41,15 +40,12 @@ function DepartureRow({
   departure,
   onSelect,
 }: DeparturePickerProps & { departure: Departure }): ReactNode {
-  const endDate = getEndDate(listing, departure.startDate);
   return (
     <Touchable onPress={() => onSelect(departure)}>
       <Row>
         <Column grow>
           <Text variant="strong">{formatWeekday(departure.startDate)}</Text>
-          {endDate !== departure.startDate && (
-            <Text variant="caption">{t('departures.until', { endDate })}</Text>
-          )}
+          <Text variant="caption">{formatBikramSambat(departure.startDate)}</Text>
         </Column>
         <Pill
           tone={countSeatsLeft(departure) > LOW_SEAT_COUNT ? 'green' : 'orange'}
@@ -74,7 +70,8 @@ export function DeparturePicker({ listing, onSelect }: DeparturePickerProps): Re
   };
   const resource = useLiveQuery<Departure[]>(
     ['departures', listing.id, pageStarts.at(-1)],
-    (client, observer) => client.listings.watchOpenDepartures(range, observer),
+    (client, observer) =>
+      client.listings.watchDepartures({ ...range, statuses: ['open'] }, observer),
   );
 
   const onSale = (resource.data ?? []).filter((departure) => isOnSale(listing, departure, now));

@@ -1,0 +1,20 @@
+export const admin = {
+  allClear: 'All clear',
+  queueTitle: 'Verification queue',
+  queueEmpty: 'New applications and changed details appear here.',
+  applicationSent: 'Applied on {{submittedAt, datetime}}',
+  changeSent: 'Changed details on {{submittedAt, datetime}}',
+  reviewTitle: 'Review operator',
+  submittedDetails: 'Submitted details',
+  currentDetails: 'Current details',
+  repeatedNumber: 'This registration number is also used by {{names}}.',
+  approve: 'Approve',
+  reject: 'Reject',
+  rejectTitle: 'Reject these details?',
+  rejectMessage: 'The operator sees your reason, and can correct and resubmit.',
+  rejectSubmit: 'Reject details',
+  revoke: 'Reject this operator',
+  revokeMessage:
+    'Sales stop and every listing is unpublished. Live bookings cancelled: {{bookingCount}}, with {{refundPaisa, money}} refunded.',
+  revokeSubmit: 'Reject and refund',
+};

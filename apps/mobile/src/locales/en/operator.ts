@@ -1,0 +1,61 @@
+export const verification = {
+  title: 'Verification',
+  listYourBusiness: 'List your business',
+  invitation: 'Sell treks, stays or tours with no commission',
+  steps: { business: 'Business', payout: 'Payout', documents: 'Documents' },
+  businessTip:
+    'Use the name and number on your registration certificate, so that we can verify you sooner.',
+  registrationHint: 'Your licence, company or local homestay number.',
+  phoneHint: 'Travellers see this after they book.',
+  payoutTip: 'Goreto takes no commission. Earnings are released 3 days after each trip ends.',
+  payoutHint: 'Bank, account name and number, or a wallet ID.',
+  optionalPan: 'PAN (optional)',
+  documentsTip: 'Lay each document flat in good light. Only you and Goreto staff can see them.',
+  identityHint: 'Citizenship card, national ID or passport',
+  certificateHint: 'Licence or registration certificate',
+  submit: 'Submit for review',
+  details: 'Your details',
+  change: 'Change details',
+  resubmit: 'Correct and resubmit',
+  pendingTitle: 'In review',
+  pendingTitle_change: 'Your change is in review',
+  pendingMessage: 'You can prepare listings now, and publish them once you are verified.',
+  pendingMessage_change: 'You stay verified, with your old details, until it is approved.',
+  rejectedTitle: 'Not approved',
+  rejectedTitle_change: 'Your change wasn’t approved',
+  verifiedTitle: 'Verified',
+  verifiedMessage: 'Your listings carry the verified badge.',
+  enlarge: 'Enlarge {{label}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+};
+
+export const uploads = {
+  camera: 'Camera',
+  gallery: 'Gallery',
+  replace: 'Replace',
+  skip: 'Skip this photo',
+  progress_one: 'Uploading, {{percent}}%',
+  progress_other: 'Uploading, {{percent}}% ({{count}} photos left)',
+  waiting_one: '1 photo isn’t uploaded yet',
+  waiting_other: '{{count}} photos aren’t uploaded yet',
+  interrupted: 'The upload was interrupted.',
+};
+
+export const operator = {
+  waiting: 'Waiting for your answer',
+  noneWaiting: 'You have answered every booking.',
+  nextDepartures: 'Next departures',
+  noGuestsTitle: 'No guests coming yet',
+  noGuestsMessage:
+    'Publish a listing and add its dates. Departures with confirmed guests appear here.',
+  statement: 'Statement',
+  statementNote:
+    'Money is held until 3 days after a trip ends. After that it is owed to you, and Goreto sends it to your payout account.',
+  payouts: 'Payouts',
+  byBooking: 'By booking',
+  noEarningsTitle: 'No earnings yet',
+  noEarningsMessage: 'Each paid booking appears here.',
+  nothingOnSale: 'This operator has nothing on sale right now.',
+  checkedOn: 'Identity and business registration checked by Goreto on {{date, date}}.',
+};

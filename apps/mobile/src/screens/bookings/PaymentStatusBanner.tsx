@@ -1,0 +1,54 @@
+import { getLatestEntry, type Booking, type Payment } from '@goreto/core';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { Banner, Button } from '../../components';
+import { callAction } from '../../data/client';
+import { useLiveRecord } from '../../data/useLiveQuery';
+import { useTask } from '../../data/useTask';
+import { showToast } from '../../stores/toast';
+
+/** The booking's open payment, once the payer has submitted it and while the wallet is undecided. */
+export function useProcessingPayment(booking: Booking | null | undefined): Payment | null {
+  const payment = useLiveRecord(
+    'payment',
+    booking?.openPaymentId,
+    (client) => client.bookings.watchPayment,
+  ).data;
+  return payment?.isProcessing ? payment : null;
+}
+
+function ProcessingBanner({ payment }: { payment: Payment }): ReactNode {
+  const checkTask = useTask(async () => {
+    const { state } = await callAction('bookings.checkPayment', { paymentId: payment.id });
+    if (state === 'initiated') showToast(t('bookings.stillChecking'));
+  });
+  const message = t(
+    payment.needsAttention ? 'bookings.checkingWithStaff' : 'bookings.checkingMessage',
+    { amountPaisa: payment.amountPaisa },
+  );
+  return (
+    <Banner tone="blue" icon="sync-circle" title={t('bookings.checkingTitle')} message={message}>
+      <Button
+        isCompact
+        variant="neutral"
+        label={t('bookings.checkAgain')}
+        isBusy={checkTask.isRunning}
+        onPress={checkTask.run}
+      />
+    </Banner>
+  );
+}
+
+/** Tells the traveller about a payment that is undecided, refused or only partly made. */
+export function PaymentStatusBanner({ booking }: { booking: Booking }): ReactNode {
+  const processingPayment = useProcessingPayment(booking);
+  const { status, paidPaisa, depositPaisa } = booking;
+  if (processingPayment) return <ProcessingBanner payment={processingPayment} />;
+  if (getLatestEntry(booking).event === 'payment_refused') {
+    return <Banner tone="red" icon="alert-circle" message={t('bookings.paymentRefused')} />;
+  }
+  const isPartlyPaid =
+    (status === 'pending_payment' && paidPaisa > 0) ||
+    (status === 'confirmed' && paidPaisa > depositPaisa);
+  return isPartlyPaid && <Banner tone="blue" icon="layers" message={t('bookings.partPaid')} />;
+}

@@ -1,0 +1,63 @@
+import { LISTING_LIMITS, type ListingFormValues } from '@goreto/core';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Card, Column, IconButton, Pill, Row } from '../../components';
+import { TextField } from '../../components/forms';
+
+export function RouteEditor({ control }: { control: Control<ListingFormValues> }): ReactNode {
+  const { fields, insert, remove } = useFieldArray({ control, name: 'route' });
+  const route = useWatch({ control, name: 'route' });
+  return (
+    <>
+      <Card title={t('listings.route')} icon="footsteps">
+        {fields.map(({ id, ...initialDay }, index) => {
+          const number = index + 1;
+          return (
+            <Column key={id}>
+              <Row gap="xxs">
+                <Pill label={t('listings.day', { number })} />
+                <Column grow />
+                <IconButton
+                  icon="add-circle-outline"
+                  color="primary"
+                  label={t('wizard.addDayAfter', { number })}
+                  isDisabled={fields.length >= LISTING_LIMITS.days}
+                  onPress={() => insert(number, route[index] ?? initialDay)}
+                />
+                <IconButton
+                  icon="trash-outline"
+                  color="danger"
+                  label={t('wizard.removeDay', { number })}
+                  isDisabled={fields.length === 1}
+                  onPress={() => remove(index)}
+                />
+              </Row>
+              <Row align="flex-start">
+                <Column grow>
+                  <TextField
+                    control={control}
+                    name={`route.${index}.place`}
+                    label={t('wizard.sleepAt')}
+                    autoCapitalize="words"
+                  />
+                </Column>
+                <Column style={styles.altitude}>
+                  <TextField
+                    control={control}
+                    name={`route.${index}.sleepAltitudeM`}
+                    label={t('wizard.altitude')}
+                    inputMode="numeric"
+                  />
+                </Column>
+              </Row>
+            </Column>
+          );
+        })}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ altitude: { width: '36%' } });
