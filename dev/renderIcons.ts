@@ -1,6 +1,6 @@
 // Regenerates the icon, adaptive icon, splash and favicon from the mark: `npm run icons`.
 import sharp from 'sharp';
-import { MARK_SHAPES } from '../apps/mobile/src/components/brand/markShapes';
+import { MARK_SHAPES } from '@goreto/core';
 import { resolveFromRoot } from '../scripts/paths';
 
 const ICONS = [

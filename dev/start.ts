@@ -11,6 +11,7 @@ import type { StackConfig } from './stack/environment';
 import { assertPrerequisites, findBusyPort, SetupError } from './stack/prerequisites';
 import { startMetro } from './stack/startMetro';
 import { startStack } from './stack/startStack';
+import { warmFunctions } from './stack/warmFunctions';
 
 const SWEEP_INTERVAL_MS = 15_000;
 
@@ -57,6 +58,8 @@ async function runDevStack(): Promise<never> {
     console.log(options.empty ? '  Creating test logins…' : '  Creating sample data and pictures…');
     await seedData(context, options.empty ? 'empty' : 'sample');
   }
+
+  await warmFunctions();
 
   const urls = getUrls(config.basePort, config.publicHost);
   console.log(`\nGoreto is ready: ${urls.panel}\n`);

@@ -3,9 +3,11 @@ import 'expo-font';
 import type { AppServices } from '@goreto/mobile/src/services';
 import { takeLoginToken } from '../client/takeLoginToken';
 import { deriveUrls } from '../stack/addresses';
+import { DateTimePicker } from './browser/DateTimePicker';
 import { loadPhoneFonts } from './browser/loadPhoneFonts';
 import { openWallet } from './browser/openWallet';
 import { requestGoogleIdToken } from './browser/requestGoogleIdToken';
+import { sharing } from './browser/sharing';
 import { textFiles } from './browser/textFiles';
 import { createStackServices } from './stackServices';
 
@@ -18,6 +20,8 @@ export function createBrowserServices(): AppServices {
   return {
     ...createStackServices(urls),
     textFiles,
+    sharing,
+    DateTimePicker,
     openWallet,
     requestGoogleIdToken,
     connect: async () =>

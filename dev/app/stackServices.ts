@@ -1,6 +1,7 @@
 import type { AppServices } from '@goreto/mobile/src/services';
 import type { DevEvent } from '../server/events';
 import type { StackUrls } from '../stack/addresses';
+import { StandInPushReceiver } from '../standIns/pushReceiver';
 
 const RECONNECT_DELAY_MS = 3000;
 
@@ -12,10 +13,14 @@ function subscribeToDevEvents(panelUrl: string, onEvent: (event: DevEvent) => vo
 }
 
 /** The services that come from the dev stack, in a browser and on a phone alike. */
-export function createStackServices(urls: StackUrls): Pick<AppServices, 'clock' | 'functionsUrl'> {
+export function createStackServices(
+  urls: StackUrls,
+): Pick<AppServices, 'clock' | 'functionsUrl' | 'push'> {
+  const push = new StandInPushReceiver();
   let offsetMs = 0;
   subscribeToDevEvents(urls.panel, (event) => {
     if (event.type === 'clock') offsetMs = event.offsetMs;
+    if (event.type === 'push') push.receive(event.pushToken, event.message);
   });
-  return { clock: { now: () => Date.now() + offsetMs }, functionsUrl: urls.functions };
+  return { clock: { now: () => Date.now() + offsetMs }, functionsUrl: urls.functions, push };
 }

@@ -8,7 +8,7 @@ import { WALLET_LIMITS } from '../standIns/wallet';
 /** Functions run in several processes, so the stand-ins live in the dev server and are called over HTTP. */
 export function createDevServices(config: StackConfig): Services {
   const publicUrls = getUrls(config.basePort, config.publicHost);
-  const { wallet, sms } = createRpcClient(getUrls(config.basePort).panel);
+  const { wallet, sms, push, mail } = createRpcClient(getUrls(config.basePort).panel);
   return {
     clock: createMovableClock(config.directory),
     settings: {
@@ -18,5 +18,7 @@ export function createDevServices(config: StackConfig): Services {
     },
     wallet: { ...WALLET_LIMITS, start: wallet.start, lookup: wallet.lookup, refund: wallet.refund },
     sms: { send: sms.send },
+    push: { send: push.send },
+    mail: { send: mail.send },
   };
 }

@@ -4,6 +4,8 @@ import type { Context } from '@goreto/backend/context';
 import { queryRecords, requireRecord } from '@goreto/backend/database/readRecords';
 import {
   addCalendarDays,
+  buildDeparture,
+  type Operator,
   getAmountDue,
   quoteBooking,
   toNepalDate,
@@ -21,8 +23,8 @@ import type { Query } from 'firebase-admin/firestore';
 import type { WalletBehaviour } from '../standIns/wallet';
 import type { SampleAccount } from './accounts';
 import { getSampleListing } from './listings';
+import { renderDocument } from './photos/renderDocument';
 import { seedAccount } from './seedAccounts';
-import { buildDeparture } from './seedCatalogue';
 
 type PaymentMode = WalletBehaviour['paymentMode'];
 
@@ -32,11 +34,13 @@ export interface Payer {
 
 const BOOKING_STAGES = ['pending_payment', 'deposit_paid', 'confirmed', 'fully_paid'] as const;
 
+export type BookingStage = (typeof BOOKING_STAGES)[number];
+
 interface BookingOptions {
   travellerId?: string;
   departure?: Departure;
   travellers?: number;
-  status?: (typeof BOOKING_STAGES)[number];
+  status?: BookingStage;
 }
 
 /** Builds situations through the real actions, for sample data, tests and benchmarks. */
@@ -92,6 +96,28 @@ export class Scenario {
       name: 'Test Operator',
       businessName: 'Test Treks',
     });
+  }
+
+  /** Uploads two documents and applies for verification. */
+  async submitVerification(
+    userId: string,
+    changes: Partial<ActionInput<'account.submitVerification'>> = {},
+  ): Promise<Operator> {
+    const details = {
+      businessName: 'Sunkoshi Village Stays',
+      registrationNo: '2617/075',
+      phone: '9812345678',
+      payoutAccount: 'Sample Bank, account 00123456',
+      pan: '',
+      ...changes,
+    };
+    const docUrls = [];
+    for (const heading of ['Identity card', 'Certificate of registration']) {
+      const full = (await renderDocument(heading, details.businessName)).toString('base64');
+      docUrls.push((await this.callAction(userId, 'account.uploadDocument', { full })).id);
+    }
+    await this.callAction(userId, 'account.submitVerification', { docUrls, ...details });
+    return this.getRecord('operators', userId);
   }
 
   /** By default a published trek at NPR 50,000, from a new verified operator. */
@@ -166,7 +192,7 @@ export class Scenario {
   /** Takes a new booking through payment and confirmation, up to `status`. */
   async advanceBooking(
     newBooking: Booking,
-    status: BookingOptions['status'] = 'pending_payment',
+    status: BookingStage = 'pending_payment',
   ): Promise<Booking> {
     const stage = BOOKING_STAGES.indexOf(status);
     let booking = newBooking;

@@ -12,6 +12,7 @@ export interface SampleAccount {
 export const BASE_ACCOUNTS: SampleAccount[] = [
   { id: 'asha', name: 'Asha Karki', role: 'traveller' },
   { id: 'bikash', name: 'Bikash Rai', role: 'traveller' },
+  { id: 'applicant', name: 'Gita Majhi', role: 'traveller' },
   { id: 'admin', name: 'Sunita Joshi', role: 'admin' },
   { id: 'khumbu', name: 'Pemba Sherpa', role: 'operator', businessName: 'Khumbu Footsteps' },
 ];
@@ -42,5 +43,6 @@ export const TEST_LOGINS = [
   { id: 'asha', label: 'Traveller' },
   { id: 'bikash', label: 'New traveller' },
   { id: 'khumbu', label: 'Operator' },
+  { id: 'applicant', label: 'Applicant' },
   { id: 'admin', label: 'Admin' },
 ];

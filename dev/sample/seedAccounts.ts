@@ -1,5 +1,6 @@
 import { buildUser } from '@goreto/backend/accounts/buildUser';
 import type { Context } from '@goreto/backend/context';
+import { getRegistrationKey } from '@goreto/backend/operators/getRegistrationKey';
 import type { SampleAccount } from './accounts';
 import { createRandom } from './random';
 
@@ -21,15 +22,29 @@ export async function seedAccount(context: Context, account: SampleAccount): Pro
   );
   batch.set(collections.referralCodes.doc(referralCode), { userId: id });
   if (businessName) {
+    const registrationNo = `${random.integer(1000, 9999)}/07${random.integer(0, 9)}`;
+    batch.set(collections.operatorProfiles.doc(id), {
+      id,
+      businessName,
+      verifiedAt: context.clock.now(),
+      ratingSum: 0,
+      ratingCount: 0,
+    });
     batch.set(collections.operators.doc(id), {
       id,
       userId: id,
       businessName,
-      registrationNo: `${random.integer(1000, 9999)}/07${random.integer(0, 9)}`,
+      registrationNo,
       phone,
+      payoutAccount: `Sample Bank, account ${random.integer(10_000_000, 99_999_999)}`,
+      pan: String(random.integer(600_000_000, 699_999_999)),
       docUrls: [],
       kycStatus: 'verified',
       rejectReason: null,
+      submission: null,
+      submittedAt: null,
+      registrationKeys: [getRegistrationKey(registrationNo)],
+      isSyncPending: false,
     });
   }
   await batch.commit();

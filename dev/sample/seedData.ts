@@ -1,14 +1,35 @@
 import type { Context } from '@goreto/backend/context';
+import { DAY_MS } from '@goreto/core';
+import { createRpcClient } from '../server/createRpcClient';
+import { getUrls } from '../stack/addresses';
+import { readStackConfig } from '../stack/environment';
+import { runWithoutTriggers } from '../stack/runWithoutTriggers';
 import { BASE_ACCOUNTS, OTHER_OPERATORS } from './accounts';
+import { Scenario } from './Scenario';
 import { seedAccount } from './seedAccounts';
+import { seedBookings, type CreatePastScenario } from './seedBookings';
 import { seedCatalogue } from './seedCatalogue';
 
-/** `empty` has only the test logins. */
-export type DataSet = 'empty' | 'sample';
+/** `empty` has only the test logins; `catalogue` adds listings; `sample` adds activity on them. */
+export type DataSet = 'empty' | 'catalogue' | 'sample';
+
+async function seedActivity(context: Context): Promise<void> {
+  const { wallet } = createRpcClient(getUrls(readStackConfig().basePort).panel);
+  const createPastScenario: CreatePastScenario = (dayCount) =>
+    new Scenario(
+      { ...context, clock: { now: () => context.clock.now() - dayCount * DAY_MS } },
+      wallet,
+    );
+  const today = createPastScenario(0);
+
+  await seedBookings(createPastScenario);
+  await today.submitVerification('applicant');
+}
 
 export async function seedData(context: Context, dataSet: DataSet): Promise<void> {
   await Promise.all(BASE_ACCOUNTS.map((account) => seedAccount(context, account)));
   if (dataSet === 'empty') return;
   await Promise.all(OTHER_OPERATORS.map((account) => seedAccount(context, account)));
   await seedCatalogue(context);
+  if (dataSet === 'sample') await runWithoutTriggers(() => seedActivity(context));
 }

@@ -7,7 +7,7 @@ import { getUrls } from '../stack/addresses';
 import { addCleanup } from '../stack/cleanup';
 import type { StackConfig } from '../stack/environment';
 import { createMovableClock } from '../standIns/clock';
-import { SmsOutbox } from '../standIns/outboxes';
+import { MailOutbox, PushOutbox, SmsOutbox } from '../standIns/outboxes';
 import { StandInWallet, type WalletEntry } from '../standIns/wallet';
 import type { DevEvent } from './events';
 
@@ -34,6 +34,11 @@ export function createDevApi(
     wallet,
     scenario: new Scenario(context, wallet),
     sms: new SmsOutbox(),
+    mail: new MailOutbox(),
+    push: new PushOutbox(async (message) => {
+      const user = (await context.collections.users.doc(message.userId).get()).data();
+      broadcast({ type: 'push', pushToken: user?.pushToken ?? null, message });
+    }),
     clock: {
       now: clock.now,
       getOffsetMs: clock.getOffsetMs,

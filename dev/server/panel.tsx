@@ -107,6 +107,8 @@ export function renderPanelControls(api: DevApi, urls: StackUrls): string {
           <RpcButton key={label} method="clock/advance" argument={durationMs} label={label} />
         ))}
       </Section>
+      <OutboxSection title="Push outbox" entries={api.push.listEntries()} />
+      <OutboxSection title="Mail outbox" entries={api.mail.listEntries()} />
     </>,
   );
 }

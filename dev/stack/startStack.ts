@@ -7,14 +7,13 @@ import { bundleFunctions, watchFunctions } from '../../scripts/bundleFunctions';
 import { resolveFromRoot } from '../../scripts/paths';
 import { createDevServices } from '../functions/createDevServices';
 import { startDevServer } from '../server/startDevServer';
-import { getUrls, LOOPBACK_HOST, PROJECT_ID } from './addresses';
+import { LOOPBACK_HOST, PROJECT_ID } from './addresses';
 import { addCleanup } from './cleanup';
 import { applyStackEnvironment, type StackConfig } from './environment';
 import { assertPrerequisites, findFreeBasePort } from './prerequisites';
 import { copyRules, startEmulators } from './startEmulators';
 
 const DEV_FUNCTIONS_ENTRY = 'dev/functions/index.cts';
-const HTTP_FUNCTION_NAMES = ['account', 'bookings', 'files', 'wallet'];
 
 /** Starts the emulators and the stand-ins. An interactive stack keeps its data and reloads on edits. */
 export async function startStack(config: StackConfig, isInteractive = false): Promise<Context> {
@@ -37,11 +36,6 @@ export async function startStack(config: StackConfig, isInteractive = false): Pr
   await startDevServer(config, context, bindHost);
   await startEmulators(config, bindHost, isInteractive);
 
-  // The first request to a function starts its worker.
-  const { functions } = getUrls(config.basePort);
-  await Promise.all(
-    HTTP_FUNCTION_NAMES.map((name) => fetch(`${functions}/${name}`, { method: 'OPTIONS' })),
-  );
   return context;
 }
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { createContext } from '@goreto/backend/context';
+import { deliverNotice } from '@goreto/backend/notices/deliverNotice';
 import { runSweeps } from '@goreto/backend/runSweeps';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { onTestFinished } from 'vitest';
 import { Scenario } from '../../dev/sample/Scenario';
 import { readStackConfig } from '../../dev/stack/environment';
-import { SmsOutbox } from '../../dev/standIns/outboxes';
+import { MailOutbox, PushOutbox, SmsOutbox } from '../../dev/standIns/outboxes';
 import { StandInWallet } from '../../dev/standIns/wallet';
 import { recordIndexUsage } from './indexUsage';
 
@@ -28,6 +29,8 @@ export function createTestBackend(serviceOverrides = {}) {
   const standIns = {
     wallet: new StandInWallet(clock, 'https://wallet.test'),
     sms: new SmsOutbox(),
+    push: new PushOutbox(),
+    mail: new MailOutbox(),
   };
   const settings = {
     functionsUrl: 'https://functions.test',
@@ -43,6 +46,10 @@ export function createTestBackend(serviceOverrides = {}) {
     },
     advanceTime(durationMs) {
       currentTime += durationMs;
+    },
+    /** Does the notice trigger's work, since no functions serve this project. */
+    async deliverNotices() {
+      for (const { id } of await this.listRecords('notices')) await deliverNotice(context, id);
     },
     runSweeps: () => runSweeps(context),
     async runSweepsAt(time) {

@@ -25,6 +25,12 @@ function createDriver(page, urls) {
       if (path) await this.openPath(path);
     },
 
+    async pickDate(label, date) {
+      await this.press(new RegExp(`^${label} `));
+      await page.locator('dialog input').fill(date);
+      await this.press('Done');
+    },
+
     async payInWallet(choice = 'Pay now') {
       await page.frameLocator('iframe[title=Wallet]').getByRole('button', { name: choice }).click();
       await expect(page.locator('iframe[title=Wallet]')).toBeHidden();

@@ -1,82 +1,67 @@
 import {
+  buildListing,
   findKnownRoute,
+  getRegionFormValues,
+  getRouteFormValues,
   isStay,
-  PAISA_PER_RUPEE,
-  REGION_FACTS,
+  listingFormSchema,
   splitWords,
   type Listing,
+  type ListingFormValues,
 } from '@goreto/core';
 import { BASE_ACCOUNTS, OTHER_OPERATORS } from '../accounts';
 import { getSamplePhotoId } from '../photos/renderPhoto';
 import { SAMPLE_OUTINGS } from './outings';
 import { SAMPLE_STAYS } from './stays';
 import { SAMPLE_TREKS } from './treks';
-import type { SampleTownOffer, SampleTrek } from './types';
+import type { SampleOffer, SampleTownOffer, SampleTrek } from './types';
+
+/** Goes through the operator's form, so sample listings obey the same rules as real ones. */
+function buildSampleListing(offer: SampleOffer, values: Partial<ListingFormValues>): Listing {
+  const { title, description, operatorId } = offer;
+  const id = splitWords(title).join('-');
+  const operatorName =
+    [...BASE_ACCOUNTS, ...OTHER_OPERATORS].find((account) => account.id === operatorId)
+      ?.businessName ?? '';
+  const photos = offer.scenes.map((scene, index) => getSamplePhotoId(scene, `${id}-${index}`));
+  const content = listingFormSchema.parse({
+    ...values,
+    title,
+    description,
+    photos,
+    price: String(offer.rupees),
+  });
+  return { ...buildListing({ id, operatorId, operatorName }, content, 0), status: 'published' };
+}
 
 function buildTownListing(offer: SampleTownOffer): Listing {
-  const { title, operatorId, category, region, description, days, meetingPoint } = offer;
-  const id = splitWords(title).join('-');
-  const operator = [...BASE_ACCOUNTS, ...OTHER_OPERATORS].find(
-    (account) => account.id === operatorId,
-  );
-  const { lat, lon } = REGION_FACTS[region].centre;
-  const outingTime = /sunrise/i.test(title) ? '05:00' : '08:30';
-  return {
-    id,
-    title,
-    operatorId,
+  const { category, days, meetingPoint } = offer;
+  const outingTime = /sunrise/i.test(offer.title) ? '05:00' : '08:30';
+  return buildSampleListing(offer, {
+    ...getRegionFormValues(offer.region),
     category,
-    region,
-    description,
     days,
     meetingPoint,
-    lat,
-    lon,
-    operatorName: operator?.businessName ?? operatorId,
-    routeId: null,
-    pricePaisa: offer.rupees * PAISA_PER_RUPEE,
-    maxAltitudeM: null,
-    difficulty: null,
-    bestMonths: [],
-    route: [],
     inclusionKinds: offer.kinds,
-    inclusions: isStay(category) ? ['Hot shower', 'Filtered drinking water'] : ['Drinking water'],
+    inclusions: isStay(category) ? 'Hot shower\nFiltered drinking water' : 'Drinking water',
     startTime: isStay(category) ? '20:00' : outingTime,
-    photos: offer.scenes.map((scene, index) => getSamplePhotoId(scene, `${id}-${index}`)),
-    status: 'published',
-    publishedAt: 0,
-    ratingAvg: 0,
-    ratingCount: 0,
-  };
+  });
 }
 
 function buildTrekListing(trek: SampleTrek): Listing {
   const knownRoute = findKnownRoute(trek.routeId);
   if (!knownRoute) throw new Error(`Unknown routeId ${trek.routeId}`);
-  const { region, route, point, maxAltitudeM, difficulty, bestMonths } = knownRoute;
-  const startsInPokhara = region === 'annapurna' || region === 'mustang';
-  const listing = buildTownListing({
-    ...trek,
+  const startsInPokhara = knownRoute.region === 'annapurna' || knownRoute.region === 'mustang';
+  return buildSampleListing(trek, {
+    ...getRouteFormValues(knownRoute),
     category: 'trek',
-    region,
-    days: route.length,
-    kinds: ['guide', 'lodging', ...trek.extraKinds],
+    inclusionKinds: ['guide', 'lodging', ...trek.extraKinds],
+    inclusions: 'Twin rooms in tea houses\nFirst-aid kit and pulse oximeter',
     meetingPoint: startsInPokhara
       ? 'Hallan Chowk, Lakeside, Pokhara'
       : 'Garden of Dreams gate, Thamel, Kathmandu',
-  });
-  return {
-    ...listing,
-    route,
-    maxAltitudeM,
-    difficulty,
-    bestMonths,
-    routeId: trek.routeId,
-    lat: point.lat,
-    lon: point.lon,
     startTime: '06:30',
-    inclusions: ['Twin rooms in tea houses', 'First-aid kit and pulse oximeter'],
-  };
+  });
 }
 
 const groups = [

@@ -1,7 +1,7 @@
 import type { Category, InclusionKind, RegionId } from '@goreto/core';
 import type { SceneName } from '../photos/scenes';
 
-interface SampleOffer {
+export interface SampleOffer {
   title: string;
   operatorId: string;
   rupees: number;
