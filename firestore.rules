@@ -124,7 +124,110 @@ service cloud.firestore {
       allow read: if isUser(resource.data.userId);
     }
 
-    // Staff
+    // Saved items and plans. The id of a wishlist item or plan starts with its owner's id.
+
+    function ownsId(id) {
+      return isUser(id.split('_')[0]);
+    }
+
+    function isValidWishlistItem(itemId, item) {
+      return hasExactly(item, ['userId', 'listingId', 'addedAt'])
+        && isUser(item.userId)
+        && isText(item.listingId, 1, 200)
+        && itemId == item.userId + '_' + item.listingId
+        && item.addedAt is int;
+    }
+
+    match /wishlistItems/{itemId} {
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if isValidWishlistItem(itemId, request.resource.data);
+      allow delete: if ownsId(itemId);
+    }
+
+    function isValidPlan(planId, plan) {
+      return hasExactly(plan, ['id', 'userId', 'title', 'startDate', 'days', 'items',
+                               'estBudgetPaisa', 'budgetPaisa', 'createdAt'])
+        && plan.id == planId
+        && isUser(plan.userId)
+        && isText(plan.title, 1, 80)
+        && plan.startDate.matches('^[0-9]{4}-[0-9]{2}-[0-9]{2}$')
+        && plan.days is list && plan.days.size() <= 60
+        && plan.items is list && plan.items.size() <= 120
+        && plan.estBudgetPaisa is int
+        && plan.budgetPaisa is int
+        && plan.createdAt is int;
+    }
+
+    match /tripPlans/{planId} {
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if ownsId(planId) && isValidPlan(planId, request.resource.data);
+      allow delete: if ownsId(planId);
+    }
+
+    match /priceAlerts/{alertId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /waitlistEntries/{entryId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /permitFees/{permitFeeId} {
+      allow read: if isSignedIn();
+    }
+
+    // Chat. Admins have no access; a report copies the messages that they may see.
+
+    function isInThread(thread) {
+      return isUser(thread.travellerId) || isUser(thread.operatorId);
+    }
+
+    function getThread(threadId) {
+      return get(/databases/$(database)/documents/threads/$(threadId)).data;
+    }
+
+    // The cap on unread messages stops a flood.
+    function canSendTo(thread) {
+      let recipientId = isUser(thread.travellerId) ? thread.operatorId : thread.travellerId;
+      return isInThread(thread)
+        && thread.blockedBy.size() == 0
+        && thread.unreadCounts.get(recipientId, 0) < 200;
+    }
+
+    function isValidMessage(message) {
+      return hasExactly(message, ['threadId', 'senderId', 'clientId', 'body', 'sentAt', 'readAt'])
+        && isUser(message.senderId)
+        && isText(message.clientId, 1, 64)
+        && isText(message.body, 1, 2000)
+        && message.sentAt == request.time
+        && message.readAt == null;
+    }
+
+    match /threads/{threadId} {
+      allow read: if isInThread(resource.data);
+    }
+
+    match /messages/{messageId} {
+      allow read: if isInThread(getThread(resource.data.threadId));
+      allow create: if isValidMessage(request.resource.data)
+        && canSendTo(getThread(request.resource.data.threadId));
+    }
+
+    // Reviews and staff
+
+    match /reviews/{reviewId} {
+      allow read: if (isSignedIn() && resource.data.hidden == false)
+        || isUser(resource.data.travellerId)
+        || isAdmin();
+    }
+
+    match /reports/{reportId} {
+      allow read: if isAdmin();
+    }
+
+    match /deletionRequests/{userId} {
+      allow read: if isAdmin();
+    }
 
     match /auditEntries/{entryId} {
       allow read: if isAdmin();

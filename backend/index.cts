@@ -1,9 +1,8 @@
 import { defineSecret } from 'firebase-functions/params';
+import { createConfiguredServices } from './src/createConfiguredServices';
 import { createFunctions } from './src/createFunctions';
-import { readSettings } from './src/settings';
 
-// Hand in the wallet and SMS adapters here; docs/services.md says how. An action whose service
-// is missing refuses with `service_unavailable` before it changes anything.
-export = createFunctions(() => ({ clock: Date, settings: readSettings(process.env) }), {
+// Add the wallet, SMS, push and mail adapters to these services; docs/services.md says how.
+export = createFunctions(() => createConfiguredServices(process.env), {
   secrets: [defineSecret('GORETO_HASH_KEY')],
 });

@@ -42,7 +42,18 @@ async function createConfig(): Promise<StackConfig> {
   const directory = resolveFromRoot('.dev', options.empty ? 'empty' : 'sample');
   if (options.reset) await rm(directory, { recursive: true, force: true });
   await mkdir(directory, { recursive: true });
-  return { basePort, directory, publicHost: options.phone ? findLanAddress() : LOOPBACK_HOST };
+  const {
+    GORETO_MODEL_URL: baseUrl,
+    GORETO_MODEL_NAME: modelName = 'default',
+    GORETO_MODEL_KEY: apiKey,
+  } = process.env;
+  const realModel = baseUrl ? { baseUrl, modelName, apiKey } : undefined;
+  return {
+    basePort,
+    realModel,
+    directory,
+    publicHost: options.phone ? findLanAddress() : LOOPBACK_HOST,
+  };
 }
 
 async function runDevStack(): Promise<never> {

@@ -6,7 +6,9 @@ import type { SmsService } from './accounts/SmsService';
 import { createCollections, type Collections } from './database/collections';
 import type { MailService } from './notices/MailService';
 import type { PaymentProvider } from './payments/PaymentProvider';
+import type { LanguageModel } from './planning/LanguageModel';
 import type { Settings } from './settings';
+import type { ForecastSource } from './weather/ForecastSource';
 
 /** What an entry point hands in. */
 export interface Services {
@@ -16,6 +18,8 @@ export interface Services {
   sms?: SmsService;
   push?: PushSender;
   mail?: MailService;
+  model?: LanguageModel;
+  forecasts?: ForecastSource;
 }
 
 /** The first argument of every handler, sweep and trigger. */

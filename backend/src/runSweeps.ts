@@ -1,6 +1,7 @@
 import { applyDeadlines } from './bookings/applyDeadlines';
 import { sendBalanceReminders } from './bookings/sendBalanceReminders';
 import type { Context } from './context';
+import { processDeletionRequests } from './deletion/processDeletionRequests';
 import { refundCancelledDepartures } from './listings/cancelDeparture';
 import { logFailure } from './logFailure';
 import { syncOperators } from './operators/syncOperators';
@@ -15,6 +16,7 @@ const SWEEPS: ((context: Context) => Promise<unknown>)[] = [
   applyDeadlines,
   sendBalanceReminders,
   sendRefunds,
+  processDeletionRequests,
 ];
 
 /** All scheduled work. Safe to repeat, and to overlap with another run. */

@@ -1,4 +1,6 @@
 import type { Services } from '@goreto/backend/context';
+import { createChatCompletionsModel } from '@goreto/backend/planning/chatCompletions';
+import { createOpenMeteoSource } from '@goreto/backend/weather/openMeteo';
 import { createRpcClient } from '../server/createRpcClient';
 import { getUrls } from '../stack/addresses';
 import type { StackConfig } from '../stack/environment';
@@ -8,7 +10,8 @@ import { WALLET_LIMITS } from '../standIns/wallet';
 /** Functions run in several processes, so the stand-ins live in the dev server and are called over HTTP. */
 export function createDevServices(config: StackConfig): Services {
   const publicUrls = getUrls(config.basePort, config.publicHost);
-  const { wallet, sms, push, mail } = createRpcClient(getUrls(config.basePort).panel);
+  const serverUrl = getUrls(config.basePort).panel;
+  const { wallet, sms, push, mail } = createRpcClient(serverUrl);
   return {
     clock: createMovableClock(config.directory),
     settings: {
@@ -20,5 +23,16 @@ export function createDevServices(config: StackConfig): Services {
     sms: { send: sms.send },
     push: { send: push.send },
     mail: { send: mail.send },
+    model: createChatCompletionsModel(
+      config.realModel ?? {
+        baseUrl: `${serverUrl}/model/v1`,
+        modelName: 'stand-in',
+        timeoutMs: 8000,
+      },
+    ),
+    forecasts: createOpenMeteoSource({
+      baseUrl: `${serverUrl}/forecast`,
+      credit: 'Sample forecast',
+    }),
   };
 }

@@ -1,6 +1,7 @@
 import { buildUser } from '@goreto/backend/accounts/buildUser';
 import type { Context } from '@goreto/backend/context';
 import { getRegistrationKey } from '@goreto/backend/operators/getRegistrationKey';
+import { splitWords } from '@goreto/core';
 import type { SampleAccount } from './accounts';
 import { createRandom } from './random';
 
@@ -44,6 +45,7 @@ export async function seedAccount(context: Context, account: SampleAccount): Pro
       submission: null,
       submittedAt: null,
       registrationKeys: [getRegistrationKey(registrationNo)],
+      nameWords: splitWords(businessName),
       isSyncPending: false,
     });
   }

@@ -7,6 +7,7 @@ import { getUrls } from '../stack/addresses';
 import { addCleanup } from '../stack/cleanup';
 import type { StackConfig } from '../stack/environment';
 import { createMovableClock } from '../standIns/clock';
+import { StandInModel } from '../standIns/model/StandInModel';
 import { MailOutbox, PushOutbox, SmsOutbox } from '../standIns/outboxes';
 import { StandInWallet, type WalletEntry } from '../standIns/wallet';
 import type { DevEvent } from './events';
@@ -34,6 +35,7 @@ export function createDevApi(
     wallet,
     scenario: new Scenario(context, wallet),
     sms: new SmsOutbox(),
+    model: new StandInModel(),
     mail: new MailOutbox(),
     push: new PushOutbox(async (message) => {
       const user = (await context.collections.users.doc(message.userId).get()).data();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 import { TEST_LOGINS } from '../sample/accounts';
 import type { StackUrls } from '../stack/addresses';
+import { MODEL_MODES } from '../standIns/model/StandInModel';
 import type { OutboxEntry } from '../standIns/outboxes';
 import { PAYMENT_MODES, REFUND_MODES } from '../standIns/wallet';
 import type { DevApi } from './createDevApi';
@@ -85,7 +86,7 @@ function WalletSection({ api }: { api: DevApi }): ReactNode {
   );
 }
 
-export function renderPanelControls(api: DevApi, urls: StackUrls): string {
+export function renderPanelControls(api: DevApi, urls: StackUrls, realModelUrl?: string): string {
   return renderToStaticMarkup(
     <>
       <Section title="Test logins">
@@ -94,6 +95,9 @@ export function renderPanelControls(api: DevApi, urls: StackUrls): string {
             {label}
           </a>
         ))}
+        <a className="button" target="_blank" href="/login/staff/admin">
+          Staff site
+        </a>
         <p>
           Or type any mobile number in the app and read its code below.{' '}
           <a href={urls.app}>Open the app alone</a>
@@ -106,6 +110,23 @@ export function renderPanelControls(api: DevApi, urls: StackUrls): string {
         {Object.entries(CLOCK_STEPS).map(([label, durationMs]) => (
           <RpcButton key={label} method="clock/advance" argument={durationMs} label={label} />
         ))}
+      </Section>
+      <Section title="Language model">
+        <p>
+          {realModelUrl
+            ? `Using the server at ${realModelUrl}.`
+            : 'This is not a real model: it fills templates from the records that it is sent.'}
+        </p>
+        {!realModelUrl &&
+          MODEL_MODES.map((mode) => (
+            <RpcButton
+              key={mode}
+              method="model/setMode"
+              argument={mode}
+              label={mode}
+              isPressed={mode === api.model.mode}
+            />
+          ))}
       </Section>
       <OutboxSection title="Push outbox" entries={api.push.listEntries()} />
       <OutboxSection title="Mail outbox" entries={api.mail.listEntries()} />

@@ -1,11 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { Context } from '@goreto/backend/context';
+import { toNepalDate } from '@goreto/core';
 import express from 'express';
 import { WebSocketServer } from 'ws';
 import { resolveFromRoot } from '../../scripts/paths';
 import { getPort, getUrls } from '../stack/addresses';
 import type { StackConfig } from '../stack/environment';
+import { createForecastReply } from '../standIns/forecast';
 import { createDevApi } from './createDevApi';
 import type { DevEvent } from './events';
 import { renderPanelControls, renderPanelPage } from './panel';
@@ -41,13 +43,19 @@ export async function startDevServer(
     broadcast({ type: 'stateChanged' });
   });
   app.get('/', (_request, response) => response.send(renderPanelPage(urls)));
-  app.get('/controls', (_request, response) => response.send(renderPanelControls(api, urls)));
+  app.get('/controls', (_request, response) =>
+    response.send(renderPanelControls(api, urls, config.realModel?.baseUrl)),
+  );
   app.get('/login/:site/:userId', async ({ params }, response) => {
     const siteUrl = params.site === 'staff' ? urls.staff : urls.app;
     response.redirect(
       `${siteUrl}/?loginToken=${await context.auth.createCustomToken(params.userId)}`,
     );
   });
+  app.get('/forecast/v1/forecast', ({ query }, response) =>
+    response.json(createForecastReply(query, toNepalDate(api.clock.now()))),
+  );
+  app.use('/model/v1', api.model.createRouter());
   app.use('/wallet', createWalletRouter(api.wallet));
   app.use(express.static(resolveFromRoot('dev/server/public')));
   app.use(express.static(resolveFromRoot('apps/mobile/assets')));

@@ -6,6 +6,8 @@ export interface StackConfig {
   directory: string;
   /** The host in the URLs that browsers and phones open. */
   publicHost: string;
+  /** A model server to use instead of the stand-in. */
+  realModel?: { baseUrl: string; modelName: string; apiKey?: string };
 }
 
 /** Points this process and its children at the stack. */

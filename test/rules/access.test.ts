@@ -26,8 +26,12 @@ const OPERATIONS = {
 };
 
 async function listAllowedCallers(row, operation) {
-  const resetDocument = () =>
-    operation === 'create' ? clearData() : seedDocument(`${row.collection}/${row.id}`, row.data);
+  async function resetDocument() {
+    await (operation === 'create'
+      ? clearData()
+      : seedDocument(`${row.collection}/${row.id}`, row.data));
+    for (const [path, data] of Object.entries(row.requires ?? {})) await seedDocument(path, data);
+  }
   const allowedCallers = [];
   await resetDocument();
   for (const [caller, db] of Object.entries(databases)) {

@@ -1,4 +1,5 @@
 import { buildUser } from '@goreto/backend/accounts/buildUser';
+import { serverTimestamp } from 'firebase/firestore';
 
 const SIGNED_IN = ['traveller', 'otherTraveller', 'operator', 'otherOperator', 'admin'];
 const OWNED = {
@@ -6,6 +7,34 @@ const OWNED = {
   ownerId: 'traveller',
   travellerId: 'traveller',
   operatorId: 'operator',
+};
+
+const OWNER_WRITES = {
+  read: ['traveller'],
+  create: ['traveller'],
+  update: ['traveller'],
+  delete: ['traveller'],
+};
+
+export const THREAD = { ...OWNED, blockedBy: [], unreadCounts: {} };
+export const MESSAGE = {
+  threadId: 'thread',
+  senderId: 'traveller',
+  clientId: 'client-id',
+  body: 'Namaste',
+  sentAt: serverTimestamp(),
+  readAt: null,
+};
+export const TRIP_PLAN = {
+  id: 'traveller_plan',
+  userId: 'traveller',
+  title: 'Pokhara',
+  startDate: '2027-04-01',
+  days: [{ dayNo: 1, summary: 'Arrive', listingIds: [] }],
+  items: [],
+  estBudgetPaisa: 0,
+  budgetPaisa: 0,
+  createdAt: 0,
 };
 
 const createRow = (collection, access = {}) => ({
@@ -57,6 +86,32 @@ export const ACCESS_TABLE = [
   createRow('vouchers', { read: ['traveller'] }),
   createRow('rewards', { read: SIGNED_IN }),
   createRow('referralClaims'),
+  createRow('wishlistItems', {
+    id: 'traveller_trek',
+    data: { userId: 'traveller', listingId: 'trek', addedAt: 0 },
+    ...OWNER_WRITES,
+  }),
+  createRow('tripPlans', { id: TRIP_PLAN.id, data: TRIP_PLAN, ...OWNER_WRITES }),
+  createRow('priceAlerts', { read: ['traveller'] }),
+  createRow('waitlistEntries', { read: ['traveller'] }),
+  createRow('permitFees', { read: SIGNED_IN }),
+  createRow('weatherCaches'),
+  createRow('weatherLeases'),
+  createRow('threads', { data: THREAD, read: ['traveller', 'operator'] }),
+  createRow('messages', {
+    data: MESSAGE,
+    requires: { 'threads/thread': THREAD },
+    read: ['traveller', 'operator'],
+    create: ['traveller'],
+  }),
+  createRow('reviews', { id: 'visible', data: { ...OWNED, hidden: false }, read: SIGNED_IN }),
+  createRow('reviews', {
+    id: 'hidden',
+    data: { ...OWNED, hidden: true },
+    read: ['traveller', 'admin'],
+  }),
+  createRow('reports', { read: ['admin'] }),
+  createRow('deletionRequests', { read: ['admin'] }),
   createRow('payments', { read: ['traveller', 'admin'] }),
   createRow('refunds', { read: ['traveller', 'admin'] }),
 ];

@@ -21,6 +21,7 @@ export const issueInvoice: Handler<'bookings.issueInvoice'> = async (
     const bytes = await renderInvoice(invoice);
     await saveFile(context, invoice.pdfKey, {
       ownerId: invoice.travellerId,
+      namedUserIds: [invoice.operatorId],
       contentType: 'application/pdf',
       isPublic: false,
       bytes,

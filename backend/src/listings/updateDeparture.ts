@@ -1,7 +1,7 @@
 import { ActionError } from '@goreto/core';
 import type { Handler } from '../actions/types';
 import { requireOperatorRecord } from '../operators/requireOperatorRecord';
-import { updateOpenDates } from './updateOpenDates';
+import { handleSeatChange } from './handleSeatChange';
 
 /** The date is part of a departure's id and never changes. */
 export const updateDeparture: Handler<'catalogue.updateDeparture'> = async (
@@ -26,5 +26,5 @@ export const updateDeparture: Handler<'catalogue.updateDeparture'> = async (
     transaction.update(reference, { capacity, status });
     return departure;
   });
-  await updateOpenDates(context, listingId, startDate);
+  await handleSeatChange(context, { listingId, startDate, departureId: input.departureId });
 };

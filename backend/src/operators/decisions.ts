@@ -1,4 +1,4 @@
-import { ActionError, type BusinessDetails, type Operator } from '@goreto/core';
+import { ActionError, splitWords, type BusinessDetails, type Operator } from '@goreto/core';
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Handler } from '../actions/types';
 import { queryLiveBookings } from '../bookings/cancelBooking';
@@ -23,6 +23,7 @@ async function applyDecision(
     const isVerified = operator.kycStatus === 'verified';
     transaction.set(reference, {
       ...operator,
+      nameWords: splitWords(operator.businessName),
       registrationKeys: [getRegistrationKey(operator.registrationNo)],
     });
     if (isVerified) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ActionError } from '@goreto/core';
+import { ActionError, splitWords } from '@goreto/core';
 import { setRole } from '../accounts/setRole';
 import type { Handler } from '../actions/types';
 import { assertUploadedBy } from '../files/fileStore';
@@ -27,6 +27,7 @@ export const submitVerification: Handler<'account.submitVerification'> = async (
       submission: { id: randomUUID(), details },
       submittedAt: context.clock.now(),
       registrationKeys: [current.registrationNo, details.registrationNo].map(getRegistrationKey),
+      nameWords: splitWords(current.businessName),
       isSyncPending: stored?.isSyncPending ?? false,
     });
   });

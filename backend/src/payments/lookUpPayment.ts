@@ -36,7 +36,7 @@ function applyLookupResult(payment: Payment, result: LookupResult | null, now: E
   return {
     ...payment,
     isProcessing: result ? result.state === 'pending' : payment.isProcessing,
-    needsAttention: ageMs >= STAFF_ALERT_AGE_MS,
+    needsAttention: ageMs >= STAFF_ALERT_AGE_MS && !payment.isDismissed,
     nextLookupAt: now + backoffMs,
   };
 }

@@ -37,6 +37,7 @@ function openAttempt(context: Context, bookingId: string, travellerId: string): 
       state: 'initiated',
       isProcessing: false,
       needsAttention: false,
+      isDismissed: false,
       nextLookupAt: now + MINUTE_MS,
       receivedPaisa: 0,
       completedAt: null,

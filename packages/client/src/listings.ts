@@ -1,23 +1,14 @@
-import type {
-  Category,
-  Departure,
-  Listing,
-  NepalDate,
-  RegionId,
-  RegionSummary,
-} from '@goreto/core';
+import type { Departure, Listing, NepalDate, RegionSummary } from '@goreto/core';
 import { documentId, limit, orderBy, where, type Firestore } from 'firebase/firestore';
-import { fetchPage, fetchRecords } from './firestore/fetch';
-import { buildQuery } from './firestore/references';
+import { fetchPage, fetchRecord, fetchRecords } from './firestore/fetch';
+import { buildQuery, getReference } from './firestore/references';
 import type { Observer, Page, PageCursor, Unsubscribe } from './firestore/types';
 import { createRecordWatcher, watchRecords } from './firestore/watch';
+import { createListingQueryRunner } from './search';
 
 const LISTING_PAGE_SIZE = 20;
 
 export interface ListingFilter {
-  category?: Category;
-  region?: RegionId;
-  routeId?: string;
   operatorId?: string;
 }
 
@@ -32,9 +23,9 @@ export function createListingQueries(db: Firestore) {
   return {
     /** Published listings, newest first. */
     fetchPublished(filter: ListingFilter, cursor: PageCursor | null): Promise<Page<Listing>> {
-      const equalities = Object.entries({ ...filter, status: 'published' })
-        .filter(([, value]) => value !== undefined)
-        .map(([field, value]) => where(field, '==', value));
+      const equalities = Object.entries({ ...filter, status: 'published' }).map(([field, value]) =>
+        where(field, '==', value),
+      );
       const order = [orderBy('publishedAt', 'desc'), orderBy(documentId(), 'desc')];
       return fetchPage(buildQuery(db, 'listings', ...equalities, ...order), {
         pageSize: LISTING_PAGE_SIZE,
@@ -42,6 +33,12 @@ export function createListingQueries(db: Firestore) {
         getCursor: (listing) => [listing.publishedAt, listing.id],
       });
     },
+
+    runQuery: createListingQueryRunner(db),
+
+    /** Null for a listing that has been withdrawn. */
+    fetchListing: (listingId: string): Promise<Listing | null> =>
+      fetchRecord(getReference(db, 'listings', listingId)),
 
     /** Regions that have listings, the largest first. */
     fetchRegions: (maxCount: number): Promise<RegionSummary[]> =>

@@ -1,19 +1,31 @@
 import type { z } from 'zod';
 import { accountActions } from './accounts/actions';
 import { bookingActions } from './bookings/actions';
+import { chatActions } from './chat/actions';
 import type { DeclaredType } from './declareType';
 import { fileActions } from './files/actions';
 import { listingActions } from './listings/actions';
 import { operatorActions } from './operators/actions';
 import { paymentActions } from './payments/actions';
+import { planningActions } from './planning/actions';
+import { reviewActions } from './reviews/actions';
+import { rewardActions } from './rewards/actions';
+import { savedActions } from './saved/actions';
+import { staffActions } from './staff/actions';
 
 export const ACTIONS = {
   ...accountActions,
   ...bookingActions,
+  ...chatActions,
   ...fileActions,
   ...listingActions,
   ...operatorActions,
   ...paymentActions,
+  ...planningActions,
+  ...reviewActions,
+  ...rewardActions,
+  ...savedActions,
+  ...staffActions,
 };
 
 type Actions = typeof ACTIONS;

@@ -1,5 +1,6 @@
 import { accountCollections } from './accounts/records';
 import { bookingCollections } from './bookings/records';
+import { chatCollections } from './chat/records';
 import type { DeclaredType } from './declareType';
 import { fileCollections } from './files/records';
 import { invoiceCollections } from './invoices/records';
@@ -8,12 +9,17 @@ import { listingCollections } from './listings/records';
 import { noticeCollections } from './notices/records';
 import { operatorCollections } from './operators/records';
 import { paymentCollections } from './payments/records';
+import { planningCollections } from './planning/records';
+import { reviewCollections } from './reviews/records';
 import { rewardCollections } from './rewards/records';
+import { savedCollections } from './saved/records';
 import { staffCollections } from './staff/records';
+import { weatherCollections } from './weather/records';
 
 const collections = {
   ...accountCollections,
   ...bookingCollections,
+  ...chatCollections,
   ...fileCollections,
   ...invoiceCollections,
   ...ledgerCollections,
@@ -21,8 +27,12 @@ const collections = {
   ...noticeCollections,
   ...operatorCollections,
   ...paymentCollections,
+  ...planningCollections,
+  ...reviewCollections,
   ...rewardCollections,
+  ...savedCollections,
   ...staffCollections,
+  ...weatherCollections,
 };
 
 export type CollectionName = keyof typeof collections;

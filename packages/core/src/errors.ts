@@ -2,6 +2,7 @@ import { ACCOUNT_ERROR_CODES } from './accounts/errors';
 import { BOOKING_ERROR_CODES } from './bookings/errors';
 import { LISTING_ERROR_CODES } from './listings/errors';
 import { PAYMENT_ERROR_CODES } from './payments/errors';
+import { PLANNING_ERROR_CODES } from './planning/errors';
 
 const ERROR_CODES = [
   'unreachable',
@@ -17,6 +18,9 @@ const ERROR_CODES = [
   'phone_invalid',
   'amount_unclear',
   'amount_too_large',
+  'amount_zero',
+  'amount_above_limit',
+  'count_invalid',
   'choose_one',
   'date_required',
   'date_in_past',
@@ -27,6 +31,7 @@ const ERROR_CODES = [
   ...BOOKING_ERROR_CODES,
   ...LISTING_ERROR_CODES,
   ...PAYMENT_ERROR_CODES,
+  ...PLANNING_ERROR_CODES,
 ] as const;
 
 export type ErrorCode = (typeof ERROR_CODES)[number];

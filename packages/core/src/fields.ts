@@ -47,3 +47,7 @@ export const rupeesField = createParsedField(parseRupees, 'amount_unclear').refi
   (amountPaisa) => amountPaisa <= MAX_AMOUNT_PAISA,
   'amount_too_large',
 );
+export const positiveRupeesField = rupeesField.refine(
+  (amountPaisa) => amountPaisa > 0,
+  'amount_zero',
+);

@@ -5,6 +5,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type Query,
+  type QueryDocumentSnapshot,
   type QuerySnapshot,
   type SnapshotMetadata,
 } from 'firebase/firestore';
@@ -40,10 +41,22 @@ function watchSnapshots<Snapshot extends { metadata: SnapshotMetadata }, Data>(
   };
 }
 
-export function watchRecords<Data>(query: Query<Data>, observer: Observer<Data[]>): Unsubscribe {
-  return watchSnapshots<QuerySnapshot<Data>, Data[]>(
+export function watchDocuments<Stored, Data>(
+  query: Query<Stored>,
+  readData: (documents: QueryDocumentSnapshot<Stored>[]) => Data,
+  observer: Observer<Data>,
+): Unsubscribe {
+  return watchSnapshots<QuerySnapshot<Stored>, Data>(
     (onNext, onError) => onSnapshot(query, LISTEN_OPTIONS, onNext, onError),
-    (snapshot) => snapshot.docs.map((document) => document.data()),
+    (snapshot) => readData(snapshot.docs),
+    observer,
+  );
+}
+
+export function watchRecords<Data>(query: Query<Data>, observer: Observer<Data[]>): Unsubscribe {
+  return watchDocuments(
+    query,
+    (documents) => documents.map((document) => document.data()),
     observer,
   );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MINUTE_MS } from '../dates/durations';
 import { declareType } from '../declareType';
 import { defineActions } from '../defineAction';
-import { createLineField, phoneField } from '../fields';
+import { createLineField, idField, phoneField } from '../fields';
 import { toAsciiDigits } from '../text/normalizeText';
 import type { User } from './records';
 
@@ -38,6 +38,13 @@ export const accountActions = defineActions({
     access: 'public',
     input: z.object({ phone: phoneField, code: signInCodeField }),
     output: declareType<{ customToken: string }>(),
+  },
+  'account.requestDeletion': { access: 'user', input: z.object({}), output: declareType<void>() },
+  'account.withdrawDeletion': { access: 'user', input: z.object({}), output: declareType<void>() },
+  'staff.completeDeletion': {
+    access: 'admin',
+    input: z.object({ userId: idField }),
+    output: declareType<void>(),
   },
   'account.setPushToken': {
     access: 'user',

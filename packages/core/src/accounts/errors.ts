@@ -9,4 +9,7 @@ export const ACCOUNT_ERROR_CODES = [
   'pan_invalid',
   'document_required',
   'submission_changed',
+  'not_enough_points',
+  'too_many_redemptions',
+  'deletion_blocked',
 ] as const;

@@ -28,6 +28,22 @@ export interface User {
   deletionRequestedAt: EpochMs | null;
 }
 
+export function getFirstName({ name }: Pick<User, 'name'>): string {
+  return name.split(' ')[0] ?? name;
+}
+
+export const DELETION_DELAY_DAYS = 28;
+
+/** It has the user's id. */
+export interface DeletionRequest {
+  id: string;
+  state: 'pending' | 'erasing' | 'done';
+  requestedAt: EpochMs;
+  eraseAt: EpochMs;
+  /** When the sweep looks at it next. Null once it is done. */
+  nextCheckAt: EpochMs | null;
+}
+
 /** Keyed by the code, which makes codes unique. */
 interface ReferralCode {
   userId: string;
@@ -51,5 +67,6 @@ export const accountCollections = {
   users: declareType<User>(),
   referralCodes: declareType<ReferralCode>(),
   signInCodes: declareType<SignInCode>(),
+  deletionRequests: declareType<DeletionRequest>(),
   quotas: declareType<Quota>(),
 };

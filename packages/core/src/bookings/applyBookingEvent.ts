@@ -59,7 +59,8 @@ export function applyBookingEvent(
   const after: Booking = {
     ...debited,
     status: transition.to,
-    history: [...before.history, { event, at: now, refundPaisa, reason: details.reason ?? null }],
+    history: [...before.history, { event, at: now, refundPaisa }],
+    reason: details.reason ?? null,
   };
   if (event === 'deposit_covered') {
     after.answerBy = Math.min(now + ANSWER_HOURS * HOUR_MS, before.startAt);

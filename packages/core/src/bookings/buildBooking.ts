@@ -87,7 +87,8 @@ export function buildBooking(request: BookingRequest): Booking {
     nextReminderAt: null,
     invoices: [],
     problemState: null,
-    history: [{ event: 'booked', at: now, refundPaisa: 0, reason: null }],
+    history: [{ event: 'booked', at: now, refundPaisa: 0 }],
+    reason: null,
     createdAt: now,
   };
 }

@@ -14,4 +14,8 @@ export const BOOKING_ERROR_CODES = [
   'refund_changed',
   'voucher_unavailable',
   'problem_not_allowed',
+  'problem_too_early',
+  'seats_available',
+  'review_too_early',
+  'rating_required',
 ] as const;

@@ -35,7 +35,6 @@ export interface HistoryEntry {
   event: BookingEvent | 'booked';
   at: EpochMs;
   refundPaisa: number;
-  reason: string | null;
 }
 
 /** The listing and operator as they were at booking time. Later edits do not change it. */
@@ -106,6 +105,8 @@ export interface Booking {
   invoices: { id: string; number: string; kind: PaymentKind }[];
   problemState: ProblemState | null;
   history: HistoryEntry[];
+  /** What an operator or admin gave as the reason for the latest event. */
+  reason: string | null;
   createdAt: EpochMs;
 }
 

@@ -3,6 +3,8 @@ import { declareType } from '../declareType';
 
 export interface StoredFile {
   ownerId: string;
+  /** Other users whose details the file shows. Erasing any of them deletes it. */
+  namedUserIds?: string[];
   contentType: 'image/jpeg' | 'application/pdf';
   /** A public file is served to anyone who has its id. */
   isPublic: boolean;

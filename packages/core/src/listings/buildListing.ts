@@ -14,6 +14,7 @@ const NEW_LISTING_STATE = {
   ratingAvg: 0,
   ratingCount: 0,
   ratingSum: 0,
+  ratingCounts: [0, 0, 0, 0, 0],
   lastOpenDates: [],
 } satisfies Partial<Listing>;
 

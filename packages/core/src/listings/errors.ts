@@ -18,4 +18,6 @@ export const LISTING_ERROR_CODES = [
   'departure_exists',
   'departure_has_guests',
   'departure_cancelled',
+  'target_not_below_price',
+  'too_many_alerts',
 ] as const;

@@ -75,6 +75,8 @@ export interface Listing {
   ratingAvg: number;
   ratingCount: number;
   ratingSum: number;
+  /** The number of visible reviews with 1 star, 2 stars and so on. */
+  ratingCounts: number[];
   /** Why staff took the listing off sale. */
   unpublishReason: string | null;
   /** What search queries match. */

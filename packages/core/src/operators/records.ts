@@ -26,6 +26,8 @@ export interface Operator extends BusinessDetails {
   submittedAt: EpochMs | null;
   /** The current and submitted registration numbers in a canonical form, to find repeats. */
   registrationKeys: string[];
+  /** The business name in lower-case words, for the staff's search. */
+  nameWords: string[];
   /** The operator's listings and bookings do not reflect the latest decision yet. */
   isSyncPending: boolean;
 }

@@ -3,4 +3,5 @@ export const PAYMENT_ERROR_CODES = [
   'too_many_attempts',
   'wallet_unavailable',
   'below_wallet_minimum',
+  'transfer_recorded',
 ] as const;

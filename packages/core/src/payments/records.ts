@@ -24,6 +24,8 @@ export interface Payment {
   isProcessing: boolean;
   /** Undecided for so long that staff must ask the wallet. */
   needsAttention: boolean;
+  /** Staff have taken it off their list. */
+  isDismissed: boolean;
   /** When the sweep looks the payment up next. Null once it is decided. */
   nextLookupAt: EpochMs | null;
   /** What the wallet took, which can differ from `amountPaisa`. */

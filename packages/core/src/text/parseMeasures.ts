@@ -17,3 +17,9 @@ export function parseDegrees(text: string): number | null {
   const [, number] = /^(-?\d{1,3}(?:[.,]\d+)?) ?°? ?[NE]?$/i.exec(toAsciiDigits(text).trim()) ?? [];
   return number ? Number(number.replace(',', '.')) : null;
 }
+
+/** Reads a whole number such as `12`, `1,500` or `१२`. */
+export function parseCount(text: string): number | null {
+  const digits = toAsciiDigits(text).trim();
+  return /^(\d{1,7}|\d{1,3},\d{3})$/.test(digits) ? Number(digits.replace(',', '')) : null;
+}

@@ -1,4 +1,4 @@
-import { toAsciiDigits } from '@goreto/core';
+import { parseCount } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
@@ -10,11 +10,6 @@ import { Text } from '../base/Text';
 import { Field, type BoundFieldProps } from './Field';
 
 /** Text that is not a whole number stays text, so that validation rejects it instead of guessing. */
-function parseCount(text: string): number | string {
-  const digits = toAsciiDigits(text).trim();
-  return /^\d{1,6}$/.test(digits) ? Number(digits) : text;
-}
-
 export function StepperField<Values extends FieldValues>(
   props: BoundFieldProps<Values> & { min: number; max: number },
 ): ReactNode {
@@ -43,7 +38,7 @@ export function StepperField<Values extends FieldValues>(
           selectTextOnFocus
           maxFontSizeMultiplier={1.4}
           value={String(field.value)}
-          onChangeText={(text) => field.onChange(parseCount(text))}
+          onChangeText={(text) => field.onChange(parseCount(text) ?? text)}
           style={styles.input}
         />
         <IconButton

@@ -14,12 +14,12 @@ export function BookingStatusBanner({ booking, isTraveller }: BookingStatusBanne
   const { status, holdExpiresAt, answerBy, payBy, startDate } = booking;
   const style = STATUS_STYLES[status];
   if (status === 'cancelled' || status === 'expired') {
-    const { event, reason } = getLatestEntry(booking);
+    const { event } = getLatestEntry(booking);
     return (
       <Banner
         {...style}
         title={t(`bookingEvent.${event}`)}
-        message={reason ?? t('bookings.seatsReleased')}
+        message={booking.reason ?? t('bookings.seatsReleased')}
       />
     );
   }

@@ -7,7 +7,7 @@ import { formatInstant, joinFacts } from '../../i18n/format';
 export function HistoryCard({ history }: { history: HistoryEntry[] }): ReactNode {
   return (
     <Card title={t('bookings.history')} icon="time">
-      {history.map(({ event, at, refundPaisa, reason }, index) => (
+      {history.map(({ event, at, refundPaisa }, index) => (
         <Row accessible key={index} align="flex-start">
           <Icon
             name={index === history.length - 1 ? 'radio-button-on' : 'radio-button-off'}
@@ -16,7 +16,6 @@ export function HistoryCard({ history }: { history: HistoryEntry[] }): ReactNode
           />
           <Column grow>
             <Text variant="strong">{t(`bookingEvent.${event}`)}</Text>
-            {reason !== null && <Text>{reason}</Text>}
             <Text variant="caption">
               {joinFacts(
                 formatInstant(at),

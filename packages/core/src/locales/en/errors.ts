@@ -17,6 +17,9 @@ export const errors = {
   text_too_long: 'This is too long. Please shorten it.',
   amount_unclear: 'Enter one amount in rupees, such as 45,000 or 45k.',
   amount_too_large: 'The most that you can enter is NPR 10,000,000.',
+  amount_zero: 'Enter an amount above zero.',
+  amount_above_limit: 'The most that can be paid is {{limitPaisa, money}}.',
+  count_invalid: 'Enter a whole number above zero.',
   choose_one: 'Choose at least one.',
   date_required: 'Choose a date.',
   date_in_past: 'That date has passed.',
@@ -33,6 +36,10 @@ export const errors = {
   code_attempts_exhausted: 'Too many wrong tries. Ask for a new code.',
   sms_failed: 'We couldn’t send a text to that number. Check it and try again.',
   sign_in_refused: 'Sign-in was refused. Try again, or use the other way to sign in.',
+  not_enough_points: 'You don’t have enough points for this reward.',
+  too_many_redemptions: 'You can redeem up to {{limit}} rewards a year.',
+  deletion_blocked:
+    'This user has a live booking or is owed money, so the request can’t be completed early.',
   pan_invalid: 'A PAN has 9 digits. Leave it empty if you have none.',
   document_required: 'Add a photo of this document.',
   submission_changed:
@@ -59,6 +66,12 @@ export const errors = {
   voucher_unavailable: 'That voucher is already in use. Check the new total and try again.',
   problem_not_allowed:
     'A problem can be reported once, from the start of a paid trip until 3 days after it ends.',
+  problem_too_early:
+    'The booking completes tomorrow. Uphold the report then, or cancel the booking now for a full refund.',
+  seats_available: 'There is room on this date now, so you can book it.',
+  review_too_early:
+    'You can write a review once the booking is completed, the day after it starts.',
+  rating_required: 'Choose 1 to 5 stars.',
   status_conflict: 'This booking has changed, so that is no longer possible.',
 
   verification_required: 'Can’t publish yet: verification required. Your draft is saved.',
@@ -82,6 +95,18 @@ export const errors = {
   departure_has_guests: 'This date has bookings. Close its sales, or cancel it and refund them.',
   departure_cancelled: 'This departure has been cancelled.',
 
+  target_not_below_price: 'Choose a target below today’s price of {{pricePaisa, money}}.',
+  too_many_alerts: 'You have {{limit}} active price alerts. Remove one first.',
+
+  assistant_unavailable: 'Assistant unavailable, try again',
+  forecast_unavailable: 'Forecast unavailable',
+  trip_too_long: 'A plan covers up to 60 days.',
+  budget_too_low:
+    'Nothing there costs less than {{minPricePaisa, money}} per person. Raise the budget.',
+  nothing_to_plan:
+    'Nothing on sale there fits those days. Try more days, other interests or another place.',
+
+  transfer_recorded: 'A payout with this reference has already been recorded.',
   nothing_to_pay: 'There is nothing to pay on this booking now.',
   too_many_attempts: 'Too many payments were tried on this booking. Contact Goreto for help.',
   wallet_unavailable: 'The wallet isn’t answering. You weren’t charged. Try again shortly.',

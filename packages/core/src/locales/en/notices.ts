@@ -140,6 +140,10 @@ export const notices = {
       title: 'Price alert',
       body: '{{title}} is now {{pricePaisa, money}} per person.',
     },
+    seats_free: {
+      title: 'Places have come free',
+      body: `There is now room for your party on ${TRIP}. The first to book gets it.`,
+    },
     points_earned: { title: 'You earned points', body: '{{points, number}} points for {{title}}.' },
     referral_earned: {
       title: 'Your friend travelled',

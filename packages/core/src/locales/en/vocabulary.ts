@@ -84,6 +84,19 @@ export const vocabulary = {
     paidOutPaisa: 'Paid out',
     owedPaisa: 'Owed',
   },
+  planDay: {
+    arrive: 'Travel to {{town}} and settle in.',
+    depart: 'Travel home from {{town}}.',
+    free: 'A free day in {{town}}.',
+    outing: '{{title}}.',
+    outingContinues: '{{title}} continues.',
+    trekStart: 'The trek begins. Sleep at {{place}} ({{sleepAltitudeM, number}} m).',
+    trekStartUnscheduled:
+      'No departure fits your dates, so ask the operator to start today. Sleep at {{place}} ({{sleepAltitudeM, number}} m).',
+    trekWalk: 'Walk to {{place}} ({{sleepAltitudeM, number}} m).',
+    trekRest: 'Rest and adjust at {{place}} ({{sleepAltitudeM, number}} m).',
+    trekEnd: 'The trek ends at {{place}}.',
+  },
   bookingEvent: {
     booked: 'Booking made',
     deposit_covered: 'Payment received',

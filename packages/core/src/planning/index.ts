@@ -1,0 +1,7 @@
+export * from './actions';
+export * from './buildItinerary';
+export * from './calculateBudget';
+export * from './checkAscent';
+export * from './rankTreks';
+export * from './records';
+export * from './resolveFollowUp';

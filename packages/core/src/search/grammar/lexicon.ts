@@ -1,0 +1,50 @@
+import { MULTIPLIER_EXPONENTS } from '../../money/parseRupees';
+import { KNOWN_ROUTES } from '../../places/knownRoutes';
+import { REGION_FACTS } from '../../places/regionFacts';
+import { REGION_IDS } from '../../places/regions';
+import { FEATURE_PHRASES, FEATURES } from '../features';
+import type { Meaning } from './meanings';
+import { MONTH_WORDS, NUMBER_WORDS } from './numberWords';
+import { PHRASES } from './phrases';
+
+/** Shorter words have too many neighbours in ordinary English to correct safely. */
+const MIN_CORRECTABLE_LENGTH = 6;
+
+export const MEANINGS_BY_PHRASE = new Map<string, Meaning>();
+export const KNOWN_WORDS = new Set<string>();
+/** The words that a misspelling is corrected to. */
+export const CORRECTION_TARGETS = new Set([
+  'paragliding',
+  'beginner',
+  'moderate',
+  'difficult',
+  'challenging',
+  'thousand',
+  'budget',
+]);
+
+function addPhrases(meaning: Meaning, phrases: string | readonly string[]): void {
+  for (const phrase of typeof phrases === 'string' ? phrases.split(/,\s+/) : phrases) {
+    const normalized = phrase.normalize('NFKC').toLowerCase();
+    MEANINGS_BY_PHRASE.set(normalized, meaning);
+    for (const word of normalized.split(' ')) {
+      KNOWN_WORDS.add(word);
+      const isName =
+        meaning.kind === 'place' || meaning.kind === 'category' || meaning.kind === 'month';
+      if (isName && word.length >= MIN_CORRECTABLE_LENGTH) CORRECTION_TARGETS.add(word);
+    }
+  }
+}
+
+for (const [meaning, phrases] of PHRASES) addPhrases(meaning, phrases);
+addPhrases({ kind: 'marker', value: 'clauseEnd' }, [',', ';', '.', '!', '?', '।']);
+for (const [value, phrases] of NUMBER_WORDS)
+  addPhrases({ kind: 'number', value, isWord: true }, phrases);
+for (const [word, exponent] of MULTIPLIER_EXPONENTS)
+  addPhrases({ kind: 'multiplier', value: 10 ** exponent }, word);
+MONTH_WORDS.forEach((phrases, index) => addPhrases({ kind: 'month', value: index + 1 }, phrases));
+for (const value of FEATURES) addPhrases({ kind: 'feature', value }, FEATURE_PHRASES[value]);
+for (const value of REGION_IDS)
+  addPhrases({ kind: 'place', value }, [value, ...REGION_FACTS[value].aliases]);
+for (const { id, name, aliases, region } of KNOWN_ROUTES)
+  addPhrases({ kind: 'place', value: region, routeId: id }, [name, ...aliases]);
