@@ -9,6 +9,7 @@ registerRootComponent(
   createApp({
     ...createPhoneServices(settings.google),
     clock: Date,
+    company: settings.company,
     functionsUrl: settings.functionsUrl,
     connect: async () => (await import('./src/device/connectFirebase')).connectFirebase(settings),
   }),

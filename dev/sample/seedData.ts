@@ -9,6 +9,9 @@ import { Scenario } from './Scenario';
 import { seedAccount } from './seedAccounts';
 import { seedBookings, type CreatePastScenario } from './seedBookings';
 import { seedCatalogue } from './seedCatalogue';
+import { seedReviews } from './seedReviews';
+import { seedStaffRecords } from './seedStaffRecords';
+import { seedThreads } from './seedThreads';
 
 /** `empty` has only the test logins; `catalogue` adds listings; `sample` adds activity on them. */
 export type DataSet = 'empty' | 'catalogue' | 'sample';
@@ -23,7 +26,12 @@ async function seedActivity(context: Context): Promise<void> {
   const today = createPastScenario(0);
 
   await seedBookings(createPastScenario);
-  await today.submitVerification('applicant');
+  await Promise.all([
+    seedReviews(createPastScenario),
+    seedThreads(today),
+    seedStaffRecords(today),
+    today.submitVerification('applicant'),
+  ]);
 }
 
 export async function seedData(context: Context, dataSet: DataSet): Promise<void> {

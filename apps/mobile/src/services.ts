@@ -1,10 +1,12 @@
 import type { GoretoClient } from '@goreto/client';
 import type { Clock, PushReceiver } from '@goreto/core';
 import type { DeviceServices } from './device/types';
+import type { Company } from './settings';
 
 /** What an entry point hands in. */
 export interface AppServices extends DeviceServices {
   clock: Clock;
+  company: Company;
   functionsUrl: string;
   /** Without it, notices still arrive in the app. */
   push?: PushReceiver;

@@ -5,7 +5,14 @@ export interface GoogleSettings {
   iosClientId?: string;
 }
 
+/** Who runs the marketplace. Nepal's e-commerce law requires the app to show this. */
+export type Company = Record<
+  'name' | 'address' | 'registrationNo' | 'pan' | 'phone' | 'email',
+  string
+>;
+
 export interface Settings {
+  company: Company;
   firebase: { apiKey: string; projectId: string };
   functionsUrl: string;
   google: GoogleSettings;
@@ -19,8 +26,22 @@ export function readSettings(): Settings {
     EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
     EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    EXPO_PUBLIC_COMPANY_NAME: process.env.EXPO_PUBLIC_COMPANY_NAME,
+    EXPO_PUBLIC_COMPANY_ADDRESS: process.env.EXPO_PUBLIC_COMPANY_ADDRESS,
+    EXPO_PUBLIC_COMPANY_REGISTRATION: process.env.EXPO_PUBLIC_COMPANY_REGISTRATION,
+    EXPO_PUBLIC_COMPANY_PAN: process.env.EXPO_PUBLIC_COMPANY_PAN,
+    EXPO_PUBLIC_COMPANY_PHONE: process.env.EXPO_PUBLIC_COMPANY_PHONE,
+    EXPO_PUBLIC_COMPANY_EMAIL: process.env.EXPO_PUBLIC_COMPANY_EMAIL,
   };
   return {
+    company: {
+      name: requireSetting(variables, 'EXPO_PUBLIC_COMPANY_NAME'),
+      address: requireSetting(variables, 'EXPO_PUBLIC_COMPANY_ADDRESS'),
+      registrationNo: requireSetting(variables, 'EXPO_PUBLIC_COMPANY_REGISTRATION'),
+      pan: requireSetting(variables, 'EXPO_PUBLIC_COMPANY_PAN'),
+      phone: requireSetting(variables, 'EXPO_PUBLIC_COMPANY_PHONE'),
+      email: requireSetting(variables, 'EXPO_PUBLIC_COMPANY_EMAIL'),
+    },
     firebase: {
       apiKey: requireSetting(variables, 'EXPO_PUBLIC_FIREBASE_API_KEY'),
       projectId: requireSetting(variables, 'EXPO_PUBLIC_FIREBASE_PROJECT_ID'),

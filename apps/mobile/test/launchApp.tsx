@@ -29,6 +29,7 @@ export async function launchApp(userId) {
   const App = createApp({
     ...createPhoneServices({}),
     clock: Date,
+    company: { name: 'Test Company' },
     functionsUrl: urls.functions,
     connect: async () => client,
   });

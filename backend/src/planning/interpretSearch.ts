@@ -29,10 +29,9 @@ export const interpretSearch: Handler<'planning.interpretSearch'> = (context, { 
     instructions: INSTRUCTIONS,
     data: { text: anonymizeText(text, user) },
     replySchema,
-    toResult({ maxPriceNpr, difficulty, ...reply }) {
+    toResult({ maxPriceNpr, ...reply }) {
       const filters = {
         ...reply,
-        difficulty: (reply.category ?? 'trek') === 'trek' ? difficulty : null,
         maxPricePaisa: parseSearchText(text).hasForeignCurrency
           ? null
           : (maxPriceNpr ?? 0) * PAISA_PER_RUPEE,

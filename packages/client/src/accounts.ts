@@ -8,6 +8,7 @@ import {
   type Auth,
 } from 'firebase/auth';
 import { updateDoc, type Firestore } from 'firebase/firestore';
+import { fetchRecord } from './firestore/fetch';
 import { getReference } from './firestore/references';
 import type { Unsubscribe } from './firestore/types';
 import { createRecordWatcher } from './firestore/watch';
@@ -26,6 +27,9 @@ export function createAccountApi(auth: Auth, db: Firestore) {
       ),
 
     watchUser: createRecordWatcher(db, 'users'),
+
+    fetchUser: (userId: string): Promise<User | null> =>
+      fetchRecord(getReference(db, 'users', userId)),
 
     updateProfile: (
       userId: string,

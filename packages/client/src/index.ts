@@ -1,5 +1,4 @@
 export { createClient, type GoretoClient } from './createClient';
 export type { Observer, Page, PageCursor, Unsubscribe } from './firestore/types';
 export type { OutgoingMessage } from './chat';
-export type { ListingFilter } from './listings';
 export type { BookingParty, BookingTab } from './bookings';

@@ -11,15 +11,10 @@ export function createSavedApi(db: Firestore) {
     watchPriceAlerts: createNewestWatcher(db, 'priceAlerts'),
     watchWaitlist: createNewestWatcher(db, 'waitlistEntries', 'travellers'),
 
-    setWishlisted(item: WishlistItem, isWishlisted: boolean): Promise<void> {
-      const reference = getReference(
-        db,
-        'wishlistItems',
-        getSavedItemId(item.userId, item.listingId),
-      );
-      return (isWishlisted ? setDoc(reference, item) : deleteDoc(reference)).catch(
-        throwActionError,
-      );
+    /** A null `item` deletes it. */
+    writeWishlistItem(userId: string, listingId: string, item: WishlistItem | null): Promise<void> {
+      const reference = getReference(db, 'wishlistItems', getSavedItemId(userId, listingId));
+      return (item ? setDoc(reference, item) : deleteDoc(reference)).catch(throwActionError);
     },
   };
 }

@@ -6,10 +6,15 @@ import { create } from 'zustand';
 import { getClient } from './client';
 import { queryClient } from './queryClient';
 
-export const useConnectivity = create(() => ({ isConnected: true, isForeground: true }));
+export const useConnectivity = create(() => ({
+  isConnected: true,
+  isForeground: true,
+  reconnectCount: 0,
+}));
 
 async function resumeNetworkWork(): Promise<void> {
   await (await getClient()).reconnect();
+  useConnectivity.setState(({ reconnectCount }) => ({ reconnectCount: reconnectCount + 1 }));
   await queryClient.refetchQueries({ type: 'active', stale: true });
 }
 

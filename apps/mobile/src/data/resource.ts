@@ -9,10 +9,17 @@ export interface Resource<Data> {
   error: Error | null;
   /** When `data` came from the server. */
   updatedAt?: EpochMs;
+  /** A listener is attached and has delivered `data`. */
+  isFromServer?: boolean;
   refresh(): Promise<unknown>;
 }
 
 export interface ListResource<Item> extends Resource<Item[]> {
   hasMore?: boolean;
   loadMore?(): void;
+}
+
+/** Data that the phone already has in full. */
+export function createLocalResource<Data>(data: Data): Resource<Data> {
+  return { data, error: null, refresh: async () => undefined };
 }

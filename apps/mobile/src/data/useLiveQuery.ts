@@ -36,20 +36,27 @@ export function useLiveQuery<Data>(
         const data = replaceEqualDeep(previousData, receivedData);
         if (data !== previousData) source.save(data);
         previousData = data;
-        setState({ source, data, updatedAt: getServices().clock.now(), error: null });
+        setState({
+          source,
+          data,
+          updatedAt: getServices().clock.now(),
+          error: null,
+          isFromServer: true,
+        });
       },
       onError(error) {
         setState((current) => ({
           ...(current.source === source ? current : getSavedState(source)),
           error,
+          isFromServer: false,
         }));
       },
     };
     return subscribeWithClient((client) => subscribeLatest(client, observer));
   }, [source, revision, refreshCount]);
 
-  const { data, error, updatedAt } = state.source === source ? state : getSavedState(source);
-  return { data, error, updatedAt, refresh: async () => setRefreshCount((count) => count + 1) };
+  const currentState = state.source === source ? state : getSavedState(source);
+  return { ...currentState, refresh: async () => setRefreshCount((count) => count + 1) };
 }
 
 /** A live list whose limit doubles on `loadMore`, which keeps total reads linear in its length. */

@@ -1,12 +1,10 @@
-import type { ListingFilter } from '@goreto/client';
+import type { Category, RegionId } from '@goreto/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TabName } from './tabs';
 
 /** The pages that are pushed over the tabs. */
 export type PageParams = {
-  PlaceSearch: undefined;
-  Browse: ListingFilter | undefined;
   ListingDetail: { listingId: string };
   BookingForm: { listingId: string; departureId?: string };
   BookingDetail: { bookingId: string };
@@ -20,14 +18,34 @@ export type PageParams = {
   AddDepartures: { listingId: string };
   ManageDeparture: { departureId: string };
   OperatorReview: { operatorId: string };
+  Search: undefined;
+  SearchResults:
+    { text?: string; category?: Category; region?: RegionId; routeId?: string } | undefined;
+  Compare: undefined;
+  Wishlist: undefined;
+  PriceAlerts: undefined;
+  Thread: { threadId: string };
+  ListingReviews: { listingId: string };
+  WriteReview: { bookingId: string };
+  OperatorReviews: undefined;
+  Rewards: undefined;
+  Assistant: undefined;
+  TripPlanner: undefined;
+  TripPlan: { planId: string };
+  TrekAdvisor: undefined;
+  Budget: { listingId?: string; planId?: string } | undefined;
+  TripPack: { bookingId: string };
+  Profile: undefined;
+  Deletion: undefined;
+  Help: undefined;
+  Terms: undefined;
+  Privacy: undefined;
 };
 
 export type PageName = keyof PageParams;
 
 /** Each page's link path. Notices and shared links open these. */
 export const PAGE_PATHS: Record<PageName, string> = {
-  PlaceSearch: 'search',
-  Browse: 'browse',
   ListingDetail: 'listings/:listingId',
   BookingForm: 'listings/:listingId/book',
   BookingDetail: 'bookings/:bookingId',
@@ -41,6 +59,27 @@ export const PAGE_PATHS: Record<PageName, string> = {
   AddDepartures: 'operator/listings/:listingId/add-dates',
   ManageDeparture: 'operator/departures/:departureId',
   OperatorReview: 'admin/operators/:operatorId',
+  Search: 'search',
+  SearchResults: 'results',
+  Compare: 'compare',
+  Wishlist: 'wishlist',
+  PriceAlerts: 'price-alerts',
+  Thread: 'threads/:threadId',
+  ListingReviews: 'listings/:listingId/reviews',
+  WriteReview: 'bookings/:bookingId/review',
+  OperatorReviews: 'operator/reviews',
+  Rewards: 'rewards',
+  Assistant: 'plan/assistant',
+  TripPlanner: 'plan/new',
+  TripPlan: 'plans/:planId',
+  TrekAdvisor: 'plan/advisor',
+  Budget: 'plan/budget',
+  TripPack: 'bookings/:bookingId/pack',
+  Profile: 'profile',
+  Deletion: 'profile/deletion',
+  Help: 'help',
+  Terms: 'help/terms',
+  Privacy: 'help/privacy',
 };
 
 export type TabParams = Record<TabName, undefined>;

@@ -53,6 +53,8 @@ function watchUserRecord(client: GoretoClient, userId: string, suggestedName: st
   const unsubscribe = client.accounts.watchUser(userId, {
     async onData(user) {
       latestUser = user;
+      // The record of a signed-in user disappears only when the account is erased.
+      if (!user && getCurrentUserId() === userId) return client.accounts.signOut();
       if (!user) return setSession({ status: 'needsProfile', suggestedName });
       // A new role's screens need the new claim. After a failure the next snapshot tries again.
       await client.accounts.refreshRoleClaim(user.role).catch(() => undefined);

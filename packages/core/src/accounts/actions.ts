@@ -25,8 +25,17 @@ const referralCodeField = z
   .overwrite(normalizeCode)
   .regex(/^[A-Z\d]{0,20}$/, 'referral_unknown');
 
-export const nameField = createLineField(MAX_NAME_LENGTH);
-export const languageField = z.enum(['en', 'ne']);
+const nameField = createLineField(MAX_NAME_LENGTH);
+const languageField = z.enum(['en', 'ne']);
+
+/** The profile fields that a user types. The rules check the same limits. */
+export const profileSchema = z.object({
+  name: nameField,
+  phone: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(phoneField.nullable()),
+});
 
 export const accountActions = defineActions({
   'account.sendCode': {

@@ -1,6 +1,6 @@
 import { formatRupeesForInput } from '../money/formatRupees';
 import type { KnownRoute } from '../places/knownRoutes';
-import { REGION_FACTS, type GeoPoint } from '../places/regionFacts';
+import { REGION_CENTRES, type GeoPoint } from '../places/regionCentres';
 import type { RegionId } from '../places/regions';
 import type { ListingFormValues } from './listingForm';
 import type { Listing, RouteDay } from './records';
@@ -19,7 +19,7 @@ function toRouteValues(route: RouteDay[]): ListingFormValues['route'] {
 }
 
 export function getRegionFormValues(region: RegionId): Partial<ListingFormValues> {
-  return { region, routeId: null, ...toPointValues(REGION_FACTS[region].centre) };
+  return { region, routeId: null, ...toPointValues(REGION_CENTRES[region]) };
 }
 
 export function getRouteFormValues(knownRoute: KnownRoute): Partial<ListingFormValues> {

@@ -1,6 +1,6 @@
 import { splitWords } from '../text/normalizeText';
 import { KNOWN_ROUTES, type KnownRoute } from './knownRoutes';
-import { REGION_FACTS } from './regionFacts';
+import { listRegionNames } from './regionNames';
 import { REGION_IDS, type RegionId } from './regions';
 
 export interface PlaceMatches {
@@ -18,7 +18,7 @@ function matchesAnyName(prefixes: string[], names: string[]): boolean {
 export function findPlaces(text: string): PlaceMatches {
   const prefixes = splitWords(text);
   return {
-    regions: REGION_IDS.filter((id) => matchesAnyName(prefixes, [id, ...REGION_FACTS[id].aliases])),
+    regions: REGION_IDS.filter((id) => matchesAnyName(prefixes, listRegionNames(id))),
     routes: KNOWN_ROUTES.filter((route) =>
       matchesAnyName(prefixes, [route.name, ...route.aliases]),
     ),

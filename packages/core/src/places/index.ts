@@ -1,4 +1,4 @@
 export * from './findPlaces';
 export * from './knownRoutes';
-export * from './regionFacts';
+export * from './regionCentres';
 export * from './gateways';

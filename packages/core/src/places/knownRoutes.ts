@@ -1,5 +1,5 @@
 import type { Difficulty, RouteDay } from '../listings/records';
-import type { GeoPoint } from './regionFacts';
+import type { GeoPoint } from './regionCentres';
 import type { RegionId } from './regions';
 
 /** A well-known trek. Heights and coordinates are estimates, unfit for navigation. */

@@ -5,3 +5,4 @@ export * from './checkAscent';
 export * from './rankTreks';
 export * from './records';
 export * from './resolveFollowUp';
+export * from './listPackingItems';

@@ -21,8 +21,8 @@ export const FEATURE_PHRASES = {
   boating: ['boating', 'canoe', 'canoeing', 'kayak', 'kayaking', 'डुङ्गा'],
   biking: ['biking', 'cycling', 'bike', 'साइकल'],
   bungee: ['bungee', 'bungy', 'bunjee', 'बन्जी'],
-  zipline: ['zipline', 'zip line', 'zipflyer', 'ziplining'],
-  canyoning: ['canyoning'],
+  zipline: ['zipline', 'zip line', 'zipflyer', 'ziplining', 'जिपलाइन'],
+  canyoning: ['canyoning', 'क्यानोनिङ'],
   caves: ['cave', 'caves', 'caving', 'गुफा'],
 } as const satisfies Record<string, readonly string[]>;
 

@@ -19,6 +19,14 @@ export interface SearchFilters {
   excludedDifficulty?: Difficulty;
 }
 
+/** Only treks are graded, so the difficulty in "easy tour" does not narrow anything. */
+export function getRequiredDifficulty({
+  category = 'trek',
+  difficulty,
+}: SearchFilters): Difficulty | undefined {
+  return category === 'trek' ? difficulty : undefined;
+}
+
 export function matchesFilters(
   listing: Listing,
   filters: SearchFilters,
@@ -31,11 +39,13 @@ export function matchesFilters(
     month,
     features = [],
   } = filters;
-  const equalityFields = ['category', 'region', 'routeId', 'difficulty'] as const;
+  const equalityFields = ['category', 'region', 'routeId'] as const;
+  const difficulty = getRequiredDifficulty(filters);
   return (
     equalityFields.every(
       (field) => filters[field] === undefined || filters[field] === listing[field],
     ) &&
+    (!difficulty || listing.difficulty === difficulty) &&
     listing.region !== filters.excludedRegion &&
     listing.difficulty !== filters.excludedDifficulty &&
     listing.pricePaisa <= maxPricePaisa &&

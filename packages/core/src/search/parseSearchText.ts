@@ -93,8 +93,7 @@ export function parseSearchText(text: string): ParsedSearch {
     excludedRegion: place ? undefined : selectTokens(tokens, 'place', true)[0]?.value,
     maxPricePaisa: findMaxPricePaisa(quantities),
     ...(findLength(quantities, category) ?? selectTokens(tokens, 'length')[0]?.value),
-    // Only treks have a difficulty.
-    ...((category ?? 'trek') === 'trek' && findDifficulty(tokens)),
+    ...findDifficulty(tokens),
     month: selectTokens(tokens, 'month')[0]?.value,
     features: features.length > 0 ? [...new Set(features)] : undefined,
   };

@@ -1,6 +1,6 @@
 import type { NepalDate } from '../dates/nepalDate';
 import { INCLUSION_KINDS, type Listing } from '../listings/records';
-import { matchesFilters, type SearchFilters } from './filters';
+import { getRequiredDifficulty, matchesFilters, type SearchFilters } from './filters';
 import { getFacetTerm, getFeatureTerm, getRouteTerm, getTitleTerm } from './searchTerms';
 import { SORT_ORDERS, type SortOrder } from './sortOrders';
 
@@ -33,7 +33,9 @@ function selectTerm(filters: SearchFilters): string {
   if (filters.routeId) return getRouteTerm(filters.routeId);
   const commonFeatures: readonly string[] = [...INCLUSION_KINDS, 'teahouse'];
   const rareFeature = filters.features?.find((feature) => !commonFeatures.includes(feature));
-  return rareFeature && !filters.region ? getFeatureTerm(rareFeature) : getFacetTerm(filters);
+  return rareFeature && !filters.region
+    ? getFeatureTerm(rareFeature)
+    : getFacetTerm({ ...filters, difficulty: getRequiredDifficulty(filters) });
 }
 
 /** With a budget, a price order lets the index skip everything above it. */

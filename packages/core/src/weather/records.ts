@@ -1,7 +1,7 @@
 import { HOUR_MS, type EpochMs } from '../dates/durations';
 import type { NepalDate } from '../dates/nepalDate';
 import { declareType } from '../declareType';
-import type { GeoPoint } from '../places/regionFacts';
+import type { GeoPoint } from '../places/regionCentres';
 
 export const FORECAST_LIFETIME_MS = 3 * HOUR_MS;
 

@@ -3,7 +3,11 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { Chip, ChipRow } from '../base/Chip';
 import { Field, type BoundFieldProps } from './Field';
 
-interface ChoiceFieldProps<Values extends FieldValues, Option> extends BoundFieldProps<Values> {
+interface ChoiceFieldProps<Values extends FieldValues, Option> extends Omit<
+  BoundFieldProps<Values>,
+  'label'
+> {
+  label?: string;
   options: readonly Option[];
   getLabel(option: Option): string;
 }

@@ -15,7 +15,7 @@ const CELL_PADDING = spacing.md / 2;
 
 export interface RecordListProps<Item> {
   resource: ListResource<Item>;
-  /** Rows are recycled, so a row must keep no state of its own. */
+  /** Rows are recycled, so a row with state of its own needs a `key`. */
   renderItem(item: Item): ReactNode;
   empty: EmptyStateProps;
   header?: ReactNode;
@@ -28,7 +28,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   const refreshTask = useTask(() => resource.refresh());
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const items = resource.data ?? [];
-  const isEmpty = resource.data !== undefined && !resource.error && !resource.hasMore;
+  const isEmpty = resource.data !== undefined && !resource.error;
 
   return (
     <FlashList

@@ -35,6 +35,8 @@ export const listings = {
   route: 'Route by day',
   day: 'Day {{number}}',
   restDay: 'rest day',
+  similar: 'You may also like',
+  shareText: '{{title}} on Goreto, {{pricePaisa, money}} per person: {{link}}',
   showAllDays: 'Show all {{count}} days',
 };
 

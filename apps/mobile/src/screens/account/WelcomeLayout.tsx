@@ -4,9 +4,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Logo, Page, Ridges, ScrollBody } from '../../components';
 import { colors, radii, ridgePalettes, spacing } from '../../theme';
+import { LanguageSwitch } from './LanguageSwitch';
 
 /** The height that the sign-in form needs. The drawing gets the rest. */
-const FORM_HEIGHT = 450;
+const FORM_HEIGHT = 510;
 const MIN_DRAWING_HEIGHT = 150;
 
 /** The frame of the screens before the app: the mark over a range, then a form. */
@@ -25,6 +26,9 @@ export function WelcomeLayout({ children }: { children: ReactNode }): ReactNode 
         </LinearGradient>
         <Column gap="md" style={styles.form}>
           {children}
+          <Column align="center">
+            <LanguageSwitch />
+          </Column>
         </Column>
       </ScrollBody>
     </Page>

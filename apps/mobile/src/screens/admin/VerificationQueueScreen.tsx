@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, ListRow, RecordList } from '../../components';
 import { TabPage } from '../../navigation/TabPage';
-import { useSubmissions } from './useSubmissions';
+import { useSubmissions } from './queues';
 
 export function VerificationQueueScreen(): ReactNode {
   const navigation = useNavigation();

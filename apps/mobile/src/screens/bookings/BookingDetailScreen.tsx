@@ -1,9 +1,11 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Card, Header, Page, ResourceBody, Touchable } from '../../components';
+import { Card, Header, ListRow, Page, ResourceBody, Touchable } from '../../components';
 import type { PageProps } from '../../navigation/routes';
 import { useUser } from '../../stores/session';
+import { useTripPacks } from '../../stores/tripPacks';
 import { useClearNotices } from '../notices/useUnreadNotices';
+import { OwnReviewCard } from '../reviews/OwnReviewCard';
 import { AnswerBar } from './AnswerBar';
 import { BookingSummary } from './BookingCard';
 import { BookingFactsCard } from './BookingFactsCard';
@@ -14,17 +16,20 @@ import { HistoryCard } from './HistoryCard';
 import { PayBar } from './PayBar';
 import { PaymentCard } from './PaymentCard';
 import { PaymentStatusBanner, useProcessingPayment } from './PaymentStatusBanner';
+import { ProblemCard } from './ProblemCard';
 import { RefundsCard } from './RefundsCard';
 import { useBooking } from './useBooking';
 
 export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDetail'>): ReactNode {
   const user = useUser();
-  const resource = useBooking(route.params.bookingId);
+  const { bookingId } = route.params;
+  const hasTripPack = useTripPacks().some(({ booking }) => booking.id === bookingId);
+  const resource = useBooking(bookingId);
   const { data } = resource;
   const isTraveller = data?.travellerId === user.id;
   const isOperator = data?.operatorId === user.id;
   const processingPayment = useProcessingPayment(isTraveller ? data : null);
-  useClearNotices(`bookings/${route.params.bookingId}`);
+  useClearNotices(`bookings/${bookingId}`);
   return (
     <Page>
       <Header
@@ -44,11 +49,24 @@ export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDet
             </Touchable>
             <BookingStatusBanner booking={booking} isTraveller={isTraveller} />
             {isTraveller && <PaymentStatusBanner booking={booking} />}
+            {hasTripPack && (
+              <Card isCompact>
+                <ListRow
+                  icon="bag-handle"
+                  tone="orange"
+                  title={t('tripPack.title')}
+                  subtitle={t('tripPack.open')}
+                  onPress={() => navigation.navigate('TripPack', { bookingId })}
+                />
+              </Card>
+            )}
             <PaymentCard booking={booking} />
             {isTraveller && booking.refundedPaisa > 0 && <RefundsCard booking={booking} />}
             <BookingFactsCard booking={booking} isTraveller={isTraveller} />
             <GuestsCard booking={booking} isTraveller={isTraveller} />
+            {isTraveller && <OwnReviewCard booking={booking} />}
             <HistoryCard history={booking.history} />
+            <ProblemCard booking={booking} isTraveller={isTraveller} />
             {isTraveller && <TravellerCancelButton booking={booking} />}
             {isOperator && <OperatorCancelButton booking={booking} />}
           </>

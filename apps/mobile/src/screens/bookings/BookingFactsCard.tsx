@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, IconFact } from '../../components';
 import { formatLength, formatWeekday } from '../../i18n/format';
+import { MessageButton } from '../chat/MessageButton';
 import { MeetingPointFact } from '../listings/ListingOverview';
 import { CallRow } from './CallRow';
 
@@ -32,6 +33,10 @@ export function BookingFactsCard({
       ) : (
         <CallRow name={booking.travellerName} phone={booking.contactPhone} />
       )}
+      <MessageButton
+        label={t(isTraveller ? 'chat.messageOperator' : 'chat.messageTraveller')}
+        subject={{ bookingId: booking.id }}
+      />
     </Card>
   );
 }

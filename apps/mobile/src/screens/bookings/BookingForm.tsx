@@ -1,4 +1,4 @@
-import { isStay, MAX_TRAVELLERS } from '@goreto/core';
+import { findSeatError, isStay, MAX_TRAVELLERS } from '@goreto/core';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +9,8 @@ import { formatBikramSambat, formatLength, formatWeekday, joinFacts } from '../.
 import { DeparturePicker } from '../departures/DeparturePicker';
 import { formatSeatsLeft } from '../departures/formatSeatsLeft';
 import { TripSummary } from '../listings/TripSummary';
+import { VoucherCard } from '../rewards/VoucherCard';
+import { WaitlistCard } from '../saved/WaitlistCard';
 import { BookingTermsCard } from './BookingTermsCard';
 import { QuoteCard } from './QuoteCard';
 import { useBookingForm, type BookingFormOptions } from './useBookingForm';
@@ -16,7 +18,16 @@ import { useBookingForm, type BookingFormOptions } from './useBookingForm';
 export function BookingForm(props: BookingFormOptions): ReactNode {
   const { listing } = props;
   const navigation = useNavigation();
-  const { form, departure, travellers, quote, heldBookingId } = useBookingForm(props);
+  const {
+    form,
+    departure,
+    travellers,
+    quote,
+    heldBookingId,
+    voucher,
+    isVoucherApplied,
+    setIsVoucherApplied,
+  } = useBookingForm(props);
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'departureId' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -73,6 +84,17 @@ export function BookingForm(props: BookingFormOptions): ReactNode {
             hint={t('bookingForm.phoneHint')}
           />
         </Card>
+        {quote && departure && !form.isSubmitting && findSeatError(departure, travellers) && (
+          <WaitlistCard departureId={departure.id} travellers={travellers} />
+        )}
+        {voucher && (
+          <VoucherCard
+            voucher={voucher}
+            quote={quote}
+            isApplied={isVoucherApplied}
+            onChange={setIsVoucherApplied}
+          />
+        )}
         {quote && (
           <QuoteCard quote={quote} pricePaisa={listing.pricePaisa} travellers={travellers} />
         )}

@@ -6,6 +6,7 @@ import {
   type Departure,
   type Listing,
   type Quote,
+  type Voucher,
 } from '@goreto/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -16,6 +17,7 @@ import { callAction } from '../../data/client';
 import { useNow } from '../../data/useNow';
 import { useUser } from '../../stores/session';
 import { useDeparture } from '../departures/useDeparture';
+import { useVouchers } from '../rewards/useVouchers';
 
 export interface BookingFormOptions {
   listing: Listing;
@@ -31,6 +33,10 @@ interface BookingFormState {
   quote: Quote | null;
   /** The traveller's earlier unpaid booking on this departure, once the server has named it. */
   heldBookingId: string | null;
+  /** The traveller's oldest unused voucher. */
+  voucher: Voucher | undefined;
+  isVoucherApplied: boolean;
+  setIsVoucherApplied(isApplied: boolean): void;
 }
 
 export function useBookingForm({
@@ -41,6 +47,9 @@ export function useBookingForm({
   const user = useUser();
   const now = new Date(useNow());
   const [heldBookingId, setHeldBookingId] = useState<string | null>(null);
+  const voucher = useVouchers().at(-1);
+  const [isVoucherApplied, setIsVoucherApplied] = useState(true);
+  const { id: voucherId, discountPaisa } = (isVoucherApplied && voucher) || {};
   // A repeated submission of the same values reuses its id, so it cannot book twice.
   const [requestIds] = useState(() => new Map<string, string>());
 
@@ -63,16 +72,18 @@ export function useBookingForm({
       ? quoteBooking({
           pricePaisa: listing.pricePaisa,
           travellers,
+          discountPaisa,
           startDate: departure.startDate,
           now,
         })
       : null;
 
   async function createBooking(values: z.input<typeof bookingFormSchema>): Promise<void> {
-    if (!quote) throw new ActionError('unreachable');
+    if (!quote) throw new ActionError('departure_required', { field: 'departureId' });
     const request = {
       ...values,
       listingId: listing.id,
+      voucherId,
       expectedTotalPaisa: quote.totalPaisa,
       expectedDepositPaisa: quote.depositPaisa,
     };
@@ -87,5 +98,14 @@ export function useBookingForm({
     }
   }
 
-  return { form, departure, travellers, quote, heldBookingId };
+  return {
+    form,
+    departure,
+    travellers,
+    quote,
+    heldBookingId,
+    voucher,
+    isVoucherApplied,
+    setIsVoucherApplied,
+  };
 }

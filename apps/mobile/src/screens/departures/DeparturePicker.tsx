@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useLiveQuery } from '../../data/useLiveQuery';
 import { useNow, useToday } from '../../data/useNow';
+import { openSavedCopy } from '../../data/useSavedCopy';
 import { formatBikramSambat, formatWeekday } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { DepartureCalendar } from './DepartureCalendar';
@@ -79,6 +80,12 @@ export function DeparturePicker({ listing, onSelect }: DeparturePickerProps): Re
   const departures = onSale.filter(({ startDate }) => startDate.startsWith(month));
   const nextStart = onSale[departures.length]?.startDate;
 
+  function selectDeparture(departure: Departure): void {
+    // The booking form can then quote it at once, with or without a network.
+    openSavedCopy(['departure', departure.id]).save(departure);
+    onSelect(departure);
+  }
+
   return (
     <Column gap="sm">
       <Row>
@@ -107,7 +114,7 @@ export function DeparturePicker({ listing, onSelect }: DeparturePickerProps): Re
           month={month}
           listing={listing}
           departures={departures}
-          onSelect={onSelect}
+          onSelect={selectDeparture}
         />
       ) : (
         departures.map((departure) => (
@@ -115,7 +122,7 @@ export function DeparturePicker({ listing, onSelect }: DeparturePickerProps): Re
             key={departure.id}
             listing={listing}
             departure={departure}
-            onSelect={onSelect}
+            onSelect={selectDeparture}
           />
         ))
       )}

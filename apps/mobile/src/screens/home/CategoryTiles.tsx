@@ -10,7 +10,10 @@ export function CategoryTiles(): ReactNode {
   return (
     <Row wrap gap="xs" align="flex-start" justify="space-between">
       {CATEGORIES.map((category) => (
-        <Touchable key={category} onPress={() => navigation.navigate('Browse', { category })}>
+        <Touchable
+          key={category}
+          onPress={() => navigation.navigate('SearchResults', { category })}
+        >
           <Column align="center" gap="xs">
             <IconSquare
               name={CATEGORY_STYLES[category].icon}

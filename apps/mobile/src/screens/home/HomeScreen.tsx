@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Page, SectionHeading } from '../../components';
@@ -9,25 +8,28 @@ import { ListingGrid, ListingRail } from '../listings/ListingLists';
 import { CategoryTiles } from './CategoryTiles';
 import { RegionRail } from './RegionRail';
 import { SearchLauncher } from './SearchLauncher';
+import { TripPackCards } from './TripPackCards';
 import { WelcomeCard } from './WelcomeCard';
 
+export const NEWEST_LISTINGS_KEY = ['newestListings'] as const;
+
 export function HomeScreen(): ReactNode {
-  const navigation = useNavigation();
   const recentListings = useRecentListings();
-  const newest = usePagedQuery(['listings', {}], (client, cursor) =>
+  const newest = usePagedQuery(NEWEST_LISTINGS_KEY, (client, cursor) =>
     client.listings.fetchPublished({}, cursor),
   );
   const hasListings = Boolean(newest.data?.length);
   return (
     <Page>
       <TabHeader />
-      <SearchLauncher onPress={() => navigation.navigate('PlaceSearch')} />
+      <SearchLauncher />
       <ListingGrid
         resource={newest}
         empty={{ icon: 'trail-sign', title: t('home.emptyTitle'), message: t('home.emptyMessage') }}
         header={
           <>
-            <WelcomeCard message={t('home.promise')} />
+            <WelcomeCard />
+            <TripPackCards />
             <CategoryTiles />
             {hasListings && <RegionRail />}
             <ListingRail title={t('home.recentlyViewed')} listings={recentListings} />

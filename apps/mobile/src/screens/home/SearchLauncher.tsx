@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -5,9 +6,14 @@ import { Column, Icon, Row, Text, Touchable } from '../../components';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 
 /** Looks like the search bar, and opens it. */
-export function SearchLauncher({ onPress }: { onPress(): void }): ReactNode {
+export function SearchLauncher(): ReactNode {
+  const navigation = useNavigation();
   return (
-    <Touchable aria-label={t('search.title')} onPress={onPress} style={styles.bar}>
+    <Touchable
+      aria-label={t('search.title')}
+      onPress={() => navigation.navigate('Search')}
+      style={styles.bar}
+    >
       <Row>
         <Text color="secondary" numberOfLines={1} grow>
           {t('search.placeholder')}

@@ -1,14 +1,19 @@
-import { LISTING_LIMITS, type ListingFormValues } from '@goreto/core';
+import { LISTING_LIMITS, parseAltitude, type ListingFormValues } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Card, Column, IconButton, Pill, Row } from '../../components';
 import { TextField } from '../../components/forms';
+import { AscentCard } from '../ascent/AscentCard';
 
 export function RouteEditor({ control }: { control: Control<ListingFormValues> }): ReactNode {
   const { fields, insert, remove } = useFieldArray({ control, name: 'route' });
   const route = useWatch({ control, name: 'route' });
+  const validDays = route.flatMap(({ place, sleepAltitudeM: text }) => {
+    const sleepAltitudeM = parseAltitude(text);
+    return sleepAltitudeM === null ? [] : { place, sleepAltitudeM };
+  });
   return (
     <>
       <Card title={t('listings.route')} icon="footsteps">
@@ -56,6 +61,7 @@ export function RouteEditor({ control }: { control: Control<ListingFormValues> }
           );
         })}
       </Card>
+      {validDays.length === route.length && <AscentCard route={validDays} />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Photo, Pill, Row, Text, Touchable } from '../../components';
 import { formatLength, formatMoney, joinFacts } from '../../i18n/format';
 import { colors, radii, shadows, spacing } from '../../theme';
+import { WishlistButton } from '../saved/WishlistButton';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { Rating } from './Rating';
 import { showListing } from './useListing';
@@ -35,6 +36,9 @@ export function ListingCard({ listing, width }: { listing: Listing; width?: numb
           />
         </View>
       </Touchable>
+      <View style={styles.heart}>
+        <WishlistButton listing={listing} />
+      </View>
     </View>
   );
 }
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
   },
   facts: { flexGrow: 1, padding: 10 },
   footer: { marginTop: 'auto', paddingTop: spacing.xxs },
+  heart: { position: 'absolute', top: 0, right: 0 },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

@@ -1,17 +1,51 @@
+import { APP_LINK_PREFIX, type Listing } from '@goreto/core';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
-import { Button, Column, Header, Page, ResourceBody, StickyBar, Text } from '../../components';
+import {
+  Button,
+  Column,
+  Header,
+  IconButton,
+  Page,
+  ResourceBody,
+  StickyBar,
+  Text,
+} from '../../components';
+import { useTask } from '../../data/useTask';
 import { formatMoney } from '../../i18n/format';
 import type { PageProps } from '../../navigation/routes';
+import { getServices } from '../../services';
 import { recordListingView } from '../../stores/recentListings';
 import { useUser } from '../../stores/session';
+import { AscentCard } from '../ascent/AscentCard';
 import { DeparturesCard } from '../departures/DeparturesCard';
+import { useClearNotices } from '../notices/useUnreadNotices';
+import { ReviewsCard } from '../reviews/ReviewsCard';
+import { WishlistButton } from '../saved/WishlistButton';
+import { WeatherCard } from '../weather/WeatherCard';
 import { Gallery } from './Gallery';
 import { InclusionsCard } from './InclusionsCard';
+import { ListingActions } from './ListingActions';
 import { AboutCard, ListingHeadline } from './ListingOverview';
 import { OperatorCard } from './OperatorCard';
 import { RouteCard } from './RouteCard';
+import { SimilarListings } from './SimilarListings';
 import { useListing } from './useListing';
+
+function HeaderActions({ listing }: { listing: Listing }): ReactNode {
+  const { id, title, pricePaisa } = listing;
+  const shareTask = useTask(() =>
+    getServices().sharing.shareText(
+      t('listings.shareText', { title, pricePaisa, link: `${APP_LINK_PREFIX}listings/${id}` }),
+    ),
+  );
+  return (
+    <>
+      <IconButton icon="share-social-outline" label={t('common.share')} onPress={shareTask.run} />
+      <WishlistButton listing={listing} />
+    </>
+  );
+}
 
 export function ListingDetailScreen({ route, navigation }: PageProps<'ListingDetail'>): ReactNode {
   const { listingId } = route.params;
@@ -19,6 +53,7 @@ export function ListingDetailScreen({ route, navigation }: PageProps<'ListingDet
   const resource = useListing(listingId);
   const { data } = resource;
   const isOwnListing = data?.operatorId === user.id;
+  useClearNotices(`listings/${listingId}`);
   useEffect(() => {
     if (data !== undefined && !isOwnListing) recordListingView(listingId, data);
   }, [listingId, data, isOwnListing]);
@@ -28,17 +63,25 @@ export function ListingDetailScreen({ route, navigation }: PageProps<'ListingDet
 
   return (
     <Page>
-      <Header title={data ? t(`category.${data.category}`) : t('listings.title')} />
+      <Header
+        title={data ? t(`category.${data.category}`) : t('listings.title')}
+        actions={data && <HeaderActions listing={data} />}
+      />
       <ResourceBody resource={resource}>
         {(listing) => (
           <>
             <Gallery photoIds={listing.photos} />
             <ListingHeadline listing={listing} />
+            <ListingActions listing={listing} />
             <OperatorCard listing={listing} />
             <AboutCard listing={listing} />
             <InclusionsCard trip={listing} />
-            <RouteCard route={listing.route} />
             <DeparturesCard listing={listing} onSelect={({ id }) => openBookingForm(id)} />
+            {listing.category === 'trek' && <WeatherCard listingId={listingId} />}
+            <RouteCard route={listing.route} />
+            <AscentCard route={listing.route} />
+            <ReviewsCard listing={listing} />
+            <SimilarListings listing={listing} />
           </>
         )}
       </ResourceBody>

@@ -3,9 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Avatar, Card, Column, Icon, Pill, Row, Text, Touchable } from '../../components';
+import { useUser } from '../../stores/session';
+import { MessageButton } from '../chat/MessageButton';
 
 export function OperatorCard({ listing }: { listing: Listing }): ReactNode {
   const navigation = useNavigation();
+  const isOwnListing = listing.operatorId === useUser().id;
   return (
     <Card isCompact>
       <Touchable
@@ -22,6 +25,9 @@ export function OperatorCard({ listing }: { listing: Listing }): ReactNode {
           <Icon name="chevron-forward" size={18} color="secondary" />
         </Row>
       </Touchable>
+      {!isOwnListing && (
+        <MessageButton label={t('chat.messageOperator')} subject={{ listingId: listing.id }} />
+      )}
     </Card>
   );
 }

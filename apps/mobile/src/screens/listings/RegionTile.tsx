@@ -23,7 +23,7 @@ export function RegionTile({
   const navigation = useNavigation();
   return (
     <Touchable
-      onPress={() => navigation.navigate('Browse', { region: region.id })}
+      onPress={() => navigation.navigate('SearchResults', { region: region.id })}
       style={[styles.tile, { minWidth: width }]}
     >
       <Photo photoId={region.photoId} style={StyleSheet.absoluteFill} />

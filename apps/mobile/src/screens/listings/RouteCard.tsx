@@ -6,14 +6,27 @@ import { formatAltitude, joinFacts } from '../../i18n/format';
 
 const COLLAPSED_DAY_COUNT = 5;
 
-export function RouteCard({ route }: { route: RouteDay[] }): ReactNode {
-  const [isExpanded, setIsExpanded] = useState(route.length <= COLLAPSED_DAY_COUNT + 1);
+/** With `todayIndex`, every day is shown and that one is marked. */
+export function RouteCard({
+  route,
+  todayIndex,
+}: {
+  route: RouteDay[];
+  todayIndex?: number;
+}): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(
+    todayIndex !== undefined || route.length <= COLLAPSED_DAY_COUNT + 1,
+  );
   if (route.length === 0) return null;
   return (
     <Card title={t('listings.route')} icon="footsteps">
       {route.slice(0, isExpanded ? undefined : COLLAPSED_DAY_COUNT).map((day, index) => (
         <Row accessible key={index}>
-          <Pill tone="grey" label={t('listings.day', { number: index + 1 })} />
+          {index === todayIndex ? (
+            <Pill icon="navigate" label={t('tripPack.today')} />
+          ) : (
+            <Pill tone="grey" label={t('listings.day', { number: index + 1 })} />
+          )}
           <Text variant="strong" grow>
             {joinFacts(day.place, route[index - 1]?.place === day.place && t('listings.restDay'))}
           </Text>

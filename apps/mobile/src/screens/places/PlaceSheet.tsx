@@ -4,11 +4,14 @@ import { Sheet, Text } from '../../components';
 import { InputBox } from '../../components/forms';
 import { PlaceRows, type PlaceHandlers } from './PlaceRows';
 
-export function PlaceSheet({
-  title,
-  onClose,
-  ...handlers
-}: PlaceHandlers & { title: string; onClose(): void }): ReactNode {
+interface PlaceSheetProps extends PlaceHandlers {
+  title: string;
+  onClose(): void;
+  /** Shown above the places. */
+  children?: ReactNode;
+}
+
+export function PlaceSheet({ title, onClose, children, ...handlers }: PlaceSheetProps): ReactNode {
   const [text, setText] = useState('');
   return (
     <Sheet title={title} onClose={onClose}>
@@ -19,6 +22,7 @@ export function PlaceSheet({
         value={text}
         onChangeText={setText}
       />
+      {children}
       <PlaceRows text={text} fallback={<Text>{t('search.noPlaceMessage')}</Text>} {...handlers} />
     </Sheet>
   );

@@ -17,7 +17,9 @@ function isYear(value: number): boolean {
 function isBudget({ value, unit, bound, from }: Quantity): boolean {
   if (value < 100 || value > MAX_RUPEES || (bound === 'min' && from === undefined)) return false;
   if (unit) return unit === 'rupees';
-  return bound !== undefined || (value >= 500 && !isYear(value));
+  // A bare number counts only when it is round, unlike the height in "Kanchenjunga 8586".
+  const isRound = value % 50 === 0 || value % 100 === 99;
+  return bound !== undefined || (value >= 500 && isRound && !isYear(value));
 }
 
 export function findMaxPricePaisa(quantities: Quantity[]): number | undefined {

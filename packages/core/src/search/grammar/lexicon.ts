@@ -1,6 +1,6 @@
 import { MULTIPLIER_EXPONENTS } from '../../money/parseRupees';
 import { KNOWN_ROUTES } from '../../places/knownRoutes';
-import { REGION_FACTS } from '../../places/regionFacts';
+import { listRegionNames } from '../../places/regionNames';
 import { REGION_IDS } from '../../places/regions';
 import { FEATURE_PHRASES, FEATURES } from '../features';
 import type { Meaning } from './meanings';
@@ -31,7 +31,8 @@ function addPhrases(meaning: Meaning, phrases: string | readonly string[]): void
       KNOWN_WORDS.add(word);
       const isName =
         meaning.kind === 'place' || meaning.kind === 'category' || meaning.kind === 'month';
-      if (isName && word.length >= MIN_CORRECTABLE_LENGTH) CORRECTION_TARGETS.add(word);
+      if (isName && word === normalized && word.length >= MIN_CORRECTABLE_LENGTH)
+        CORRECTION_TARGETS.add(word);
     }
   }
 }
@@ -44,7 +45,6 @@ for (const [word, exponent] of MULTIPLIER_EXPONENTS)
   addPhrases({ kind: 'multiplier', value: 10 ** exponent }, word);
 MONTH_WORDS.forEach((phrases, index) => addPhrases({ kind: 'month', value: index + 1 }, phrases));
 for (const value of FEATURES) addPhrases({ kind: 'feature', value }, FEATURE_PHRASES[value]);
-for (const value of REGION_IDS)
-  addPhrases({ kind: 'place', value }, [value, ...REGION_FACTS[value].aliases]);
+for (const value of REGION_IDS) addPhrases({ kind: 'place', value }, listRegionNames(value));
 for (const { id, name, aliases, region } of KNOWN_ROUTES)
   addPhrases({ kind: 'place', value: region, routeId: id }, [name, ...aliases]);

@@ -4,11 +4,12 @@ import type { Meaning } from './meanings';
 /** Each meaning with its phrases. The longest phrase that matches wins. */
 export const PHRASES: [meaning: Meaning, phrases: string][] = [
   [{ kind: 'category', value: 'trek' }, 'trek, treks, trekking, treking, treck, trekk, hike, hikes, hiking, padyatra, padayatra, पदयात्रा, ट्रेक, ट्रेकिङ, ट्रेकिंग, ट्रेकिङ्ग, हाइकिङ'],
-  [{ kind: 'category', value: 'hotel' }, 'hotel, hotels, hotal, resort, resorts, guest house, guest houses, guesthouse, guesthouses, hostel, inn, होटल, होटेल, रिसोर्ट'],
+  [{ kind: 'category', value: 'hotel' }, 'hotel, hotels, hotal, hotle, hotell, htl, resort, resorts, guest house, guest houses, guesthouse, guesthouses, hostel, inn, होटल, होटेल, रिसोर्ट'],
   [{ kind: 'category', value: 'homestay' }, 'homestay, homestays, home stay, home stays, farmstay, farm stay, village stay, local family, होमस्टे, होम स्टे, घरबास'],
   [{ kind: 'category', value: 'tour' }, 'tour, tours, sightseeing, sight seeing, excursion, bhraman, भ्रमण, टुर, टूर'],
   [{ kind: 'category', value: 'activity' }, 'activity, activities, things to do, adventure sport, adventure sports, गतिविधि, साहसिक खेल'],
   [{ kind: 'category', value: 'hotel', isWeak: true }, 'stay, stays, accommodation, accomodation, lodge, lodging, basne, बस्ने, लज'],
+  [{ kind: 'category', value: 'activity', isWeak: true }, 'rock climbing, wall climbing, cooking class, pottery class, yoga class, workshop, ultralight, hot air balloon, skydiving, swing, atv, horse riding'],
   [{ kind: 'category', value: 'trek', isWeak: true }, 'base camp, basecamp, circuit, trail, trails, trekker, trekkers'],
 
   [{ kind: 'difficulty', value: 'easy' }, 'easy, easier, easiest, gentle, simple, light, relaxed, leisurely, beginner, beginners, novice, first time, first timer, first timers, family friendly, kid friendly, low difficulty, sajilo, sajhilo, सजिलो, सरल'],
@@ -43,7 +44,7 @@ export const PHRASES: [meaning: Meaning, phrases: string][] = [
   [{ kind: 'bound', value: 'about', position: 'before' }, '~, about, around, approx, approximately, roughly, nearly, close to, lagbhag, karib, लगभग, करिब'],
   [{ kind: 'bound', value: 'about', position: 'after' }, 'or so, ish, jati, जति'],
 
-  [{ kind: 'marker', value: 'negation' }, 'no, not, non, nothing, never, without, avoid, avoiding, except, excluding, exclude, skip, dont, cant, cannot, wont, isnt, shouldnt, doesnt, other than, anything but, anywhere but, apart from, besides, instead of, rather than, outside, away from, already done, already did'],
+  [{ kind: 'marker', value: 'negation' }, 'no, not, non, nothing, never, without, avoid, avoiding, except, excluding, exclude, skip, dont, cant, cannot, wont, isnt, shouldnt, doesnt, other than, anything but, anywhere but, apart from, besides, instead of, rather than, outside, away from, done, did, been to, finished, completed'],
   [{ kind: 'marker', value: 'negationAfter' }, 'bahek, haina, hoina, chaidaina, chahidaina, nabhayeko, navako, nabhako, बाहेक, होइन, हैन, नभएको, चाहिँदैन'],
   [{ kind: 'marker', value: 'range' }, '-, to, or, dekhi, देखि'],
   [{ kind: 'marker', value: 'between' }, 'between, btw'],

@@ -1,0 +1,98 @@
+import { profileSchema, type NotificationToggles } from '@goreto/core';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { Button, Card, Header, ListRow, Page, ScrollBody, Text, ToggleRow } from '../../components';
+import { FormError, PhoneField, TextField, useActionForm } from '../../components/forms';
+import { useTask } from '../../data/useTask';
+import type { PageProps } from '../../navigation/routes';
+import { useLeaveWarning } from '../../navigation/useLeaveWarning';
+import { useUser } from '../../stores/session';
+import { showToast } from '../../stores/toast';
+import { confirmSignOut } from './confirmSignOut';
+import { LanguageSwitch } from './LanguageSwitch';
+import { saveProfile } from './saveProfile';
+
+const TOPICS = ['bookings', 'messages', 'priceAlerts'] as const;
+
+function DetailsCard(): ReactNode {
+  const user = useUser();
+  const { control, submit, isSubmitting, reset, formState } = useActionForm({
+    schema: profileSchema,
+    defaultValues: { name: user.name, phone: user.phone ?? '' },
+    async onSubmit(values) {
+      await saveProfile(user.id, profileSchema.parse(values));
+      reset(values);
+      showToast(t('profile.saved'));
+    },
+  });
+  useLeaveWarning({ isDirty: formState.isDirty, isSubmitSuccessful: false });
+  return (
+    <Card title={t('verification.details')} icon="person">
+      <TextField
+        control={control}
+        name="name"
+        label={t('account.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <PhoneField
+        control={control}
+        name="phone"
+        label={t('bookingForm.phone')}
+        hint={t('profile.phoneHint')}
+      />
+      <FormError control={control} />
+      <Button
+        isCompact
+        label={t('common.save')}
+        isBusy={isSubmitting}
+        isDisabled={!formState.isDirty}
+        onPress={submit}
+      />
+    </Card>
+  );
+}
+
+export function ProfileScreen({ navigation }: PageProps<'Profile'>): ReactNode {
+  const user = useUser();
+  const toggleTask = useTask((changes: Partial<NotificationToggles>) =>
+    saveProfile(user.id, { notifications: { ...user.notifications, ...changes } }),
+  );
+  const signOutTask = useTask(confirmSignOut);
+  return (
+    <Page>
+      <Header title={t('navigation.drawer.Profile.title')} />
+      <ScrollBody>
+        <DetailsCard />
+        <Card title={t('profile.language')} icon="language" gap="xs">
+          <LanguageSwitch />
+        </Card>
+        <Card title={t('profile.notifications')} icon="notifications" gap="xs">
+          {TOPICS.map((topic) => (
+            <ToggleRow
+              key={topic}
+              label={t(`profile.topics.${topic}`)}
+              isOn={user.notifications[topic]}
+              onChange={(isOn) => toggleTask.run({ [topic]: isOn })}
+            />
+          ))}
+          <Text variant="caption">{t('profile.notificationsHint')}</Text>
+        </Card>
+        <Card>
+          <ListRow
+            icon="trash"
+            tone="grey"
+            title={t(user.deletionRequestedAt ? 'deletion.requested' : 'deletion.request')}
+            onPress={() => navigation.navigate('Deletion')}
+          />
+          <ListRow
+            icon="log-out"
+            tone="red"
+            title={t('account.signOut')}
+            onPress={signOutTask.run}
+          />
+        </Card>
+      </ScrollBody>
+    </Page>
+  );
+}

@@ -1,0 +1,128 @@
+import { MAX_SEARCH_TEXT_LENGTH } from '@goreto/core';
+import { useMutation } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  Banner,
+  Card,
+  Column,
+  Header,
+  HeroCard,
+  IconButton,
+  ListRow,
+  Page,
+  ScrollBody,
+  Text,
+  Toolbar,
+} from '../../components';
+import { describeModelError } from './describeModelError';
+import { spacing } from '../../theme';
+import { Bubble } from '../chat/Bubble';
+import { Composer } from '../chat/Composer';
+import { askQuestion, clearConversation, useTurns, type Turn } from './conversation';
+import { ListingRow } from './ListingRow';
+
+function TurnView({ turn }: { turn: Turn }): ReactNode {
+  return (
+    <Column gap="sm">
+      <Bubble isOwn text={turn.question} />
+      <Bubble isOwn={false} text={turn.answer ?? t('assistant.nothingFits')} />
+      {turn.listings.map((listing) => (
+        <Card key={listing.id} isCompact>
+          <ListingRow listing={listing} />
+        </Card>
+      ))}
+    </Column>
+  );
+}
+
+function Starters({ onAsk }: { onAsk(question: string): void }): ReactNode {
+  return (
+    <ScrollBody>
+      <HeroCard>
+        <Text variant="title" color="inverse">
+          {t('assistant.greeting')}
+        </Text>
+        <Text color="onForest">{t('assistant.intro')}</Text>
+      </HeroCard>
+      <Card gap="lg">
+        {Object.values(t('assistant.starters', { returnObjects: true })).map((question) => (
+          <ListRow
+            key={question}
+            icon="sparkles"
+            tone="purple"
+            title={question}
+            onPress={() => onAsk(question)}
+          />
+        ))}
+      </Card>
+    </ScrollBody>
+  );
+}
+
+export function AssistantScreen(): ReactNode {
+  const turns = useTurns();
+  const [text, setText] = useState('');
+  // The question stays in the box until it has been answered.
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: askQuestion,
+    onMutate: (question) => setText(question),
+    onSuccess: () => setText(''),
+  });
+  const sendQuestion = (question: string): void => {
+    if (!isPending) mutate(question);
+  };
+  return (
+    <Page>
+      <Header
+        title={t('assistant.title')}
+        actions={
+          turns.length > 0 && (
+            <IconButton
+              icon="create-outline"
+              label={t('assistant.newConversation')}
+              onPress={clearConversation}
+            />
+          )
+        }
+      />
+      {turns.length === 0 ? (
+        <Starters onAsk={sendQuestion} />
+      ) : (
+        <FlatList
+          inverted
+          data={turns}
+          keyExtractor={({ number }) => String(number)}
+          renderItem={({ item }) => <TurnView turn={item} />}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.turns}
+        />
+      )}
+      {(isPending || error) && (
+        <Toolbar>
+          {error ? (
+            <Banner tone="red" icon="alert-circle" message={describeModelError(error)} />
+          ) : (
+            <Banner tone="purple" icon="sparkles" message={t('assistant.thinking')} />
+          )}
+        </Toolbar>
+      )}
+      <Composer
+        label={t('assistant.field')}
+        text={text}
+        lengthLimit={MAX_SEARCH_TEXT_LENGTH}
+        suggestions={
+          turns[0]?.listings.length
+            ? Object.values(t('assistant.followUps', { returnObjects: true }))
+            : []
+        }
+        isBusy={isPending}
+        onChangeText={setText}
+        onSend={sendQuestion}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ turns: { gap: spacing.lg, padding: spacing.lg } });

@@ -1,0 +1,51 @@
+import type { PriceAlert } from '@goreto/core';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { Header, Page, Pill, RecordList, Row } from '../../components';
+import { callAction } from '../../data/client';
+import { useLiveList } from '../../data/useLiveQuery';
+import { useTask } from '../../data/useTask';
+import { useUser } from '../../stores/session';
+import { TripSummary } from '../listings/TripSummary';
+import { SavedRow } from './SavedRow';
+
+export function PriceAlertsScreen(): ReactNode {
+  const userId = useUser().id;
+  const alerts = useLiveList<PriceAlert>(['priceAlerts'], (client, ...page) =>
+    client.saved.watchPriceAlerts({ userId }, ...page),
+  );
+  const removeTask = useTask((listingId: string) =>
+    callAction('catalogue.removePriceAlert', { listingId }),
+  );
+  return (
+    <Page>
+      <Header title={t('navigation.drawer.PriceAlerts.title')} />
+      <RecordList
+        resource={alerts}
+        empty={{
+          icon: 'pricetag',
+          tone: 'orange',
+          title: t('alerts.emptyTitle'),
+          message: t('alerts.emptyMessage'),
+        }}
+        renderItem={({ listingId, title, photoId, targetPaisa, active }) => (
+          <SavedRow listingId={listingId} title={title} onRemove={() => removeTask.run(listingId)}>
+            <TripSummary
+              photoId={photoId}
+              photoSize={76}
+              title={title}
+              lines={[t('alerts.target', { targetPaisa })]}
+            >
+              <Row>
+                <Pill
+                  tone={active ? 'green' : 'grey'}
+                  label={t(active ? 'alerts.active' : 'alerts.inactive')}
+                />
+              </Row>
+            </TripSummary>
+          </SavedRow>
+        )}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import type { ReactNode } from 'react';
+import { Card, Column, IconButton, Row, Touchable } from '../../components';
+
+interface SavedRowProps {
+  listingId: string;
+  title: string;
+  onRemove(): void;
+  children: ReactNode;
+}
+
+/** A card that opens a listing, with a button that removes it from its list. */
+export function SavedRow({ listingId, title, onRemove, children }: SavedRowProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Card isCompact>
+      <Row gap="xxs">
+        <Column grow>
+          <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId })}>
+            {children}
+          </Touchable>
+        </Column>
+        <IconButton
+          icon="trash-outline"
+          color="danger"
+          label={t('common.removeItem', { name: title })}
+          onPress={onRemove}
+        />
+      </Row>
+    </Card>
+  );
+}
