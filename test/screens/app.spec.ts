@@ -1,12 +1,11 @@
 import { addCalendarDays, toNepalDate } from '@goreto/core';
-import { catalogue as english } from '../../apps/mobile/src/locales/en';
-import { catalogue as nepali } from '../../apps/mobile/src/locales/ne';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { test as baseTest } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
 /** The same tour runs in each project's language, with `texts` as its catalogue. */
 const test = baseTest.extend({
-  texts: ({ locale }, provide) => provide(locale.startsWith('ne') ? nepali : english),
+  texts: ({ locale }, provide) => provide(requireTypeScript(`../../apps/mobile/src/locales/${locale.slice(0, 2)}`, import.meta.url).catalogue),
 });
 
 test.beforeAll(({ stack }) => stack.resetData('sample'));

@@ -1,9 +1,11 @@
 import { configureI18n, type Language } from '@goreto/core';
 import { sharedCatalogue } from '@goreto/core/locales/en';
+import { sharedCatalogue as nepaliCatalogue } from '@goreto/core/locales/ne';
 import { createInstance } from 'i18next';
 
 const i18n = createInstance();
 configureI18n(i18n, sharedCatalogue);
+i18n.addResourceBundle('ne', 'translation', nepaliCatalogue);
 
 export function translate(language: Language, key: string, values: object = {}): string {
   return i18n.t(key, { lng: language, replace: values });

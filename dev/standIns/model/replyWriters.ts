@@ -5,7 +5,6 @@ import { formatPrice, writeAnswer, type ListingFacts } from './writeAnswer';
 /** Descriptions that the grammar cannot place and a real model could. */
 const SEARCH_HINTS: [pattern: RegExp, filters: object][] = [
   [/(highest|tallest) (mountain|peak)|sherpa|top of the world/i, { region: 'everest' }],
-  [/buddha/i, { region: 'lumbini' }],
   [/elephant|crocodile|tharu/i, { region: 'chitwan' }],
   [/desert|forbidden kingdom|monsoon|rain shadow/i, { region: 'mustang' }],
   [/fishtail|gurung/i, { region: 'annapurna' }],

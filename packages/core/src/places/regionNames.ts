@@ -22,7 +22,7 @@ const ALIASES: Record<RegionId, string> = {
     'pkr, pkh, pokhra, phewa, fewa, lakeside, sarangkot, begnas, pumdikot, kaski, पोखरा, फेवा, फेवाताल, लेकसाइड, सराङकोट, बेगनास',
   chitwan:
     'sauraha, bharatpur, meghauli, narayangarh, narayanghat, chitwan national park, चितवन, सौराहा, भरतपुर',
-  lumbini: 'maya devi, mayadevi, kapilvastu, tilaurakot, लुम्बिनी, लुम्बिनि, लुम्विनी',
+  lumbini: 'buddha, maya devi, mayadevi, kapilvastu, tilaurakot, लुम्बिनी, लुम्बिनि, लुम्विनी',
   bhaktapur: 'bhadgaon, bkt, changu, changunarayan, changu narayan, thimi, nyatapola, भक्तपुर',
   lalitpur: 'patan, jhamsikhel, jawalakhel, pulchowk, sanepa, godawari, bungamati, ललितपुर, पाटन',
   nagarkot: 'नगरकोट',

@@ -25,7 +25,7 @@ export const PHRASES: [meaning: Meaning, phrases: string][] = [
   [{ kind: 'length', value: { minDays: 1, maxDays: 1 } }, 'half day, half a day, full day, same day, daytrip'],
   [{ kind: 'length', value: { minDays: 14, maxDays: 14 } }, 'fortnight'],
 
-  [{ kind: 'unit', value: 'day' }, 'day, days, dys, d, din, dine, दिन, दिने'],
+  [{ kind: 'unit', value: 'day' }, 'day, days, dys, dayz, d, din, dine, दिन, दिने'],
   [{ kind: 'unit', value: 'night' }, 'night, nights, nite, nites, n, raat, rat, रात'],
   [{ kind: 'unit', value: 'week' }, 'week, weeks, weeklong, wk, wks, hapta, haptaa, hapte, हप्ता, हप्ते, साता'],
   [{ kind: 'unit', value: 'month' }, 'month, months, mahina, महिना'],

@@ -41,7 +41,7 @@ export function readNumber(tokens: Token[], index: number): ParsedNumber | null 
   if (token?.kind !== 'multiplier') return { ...coefficient, multiplier: 1 };
 
   const number = {
-    value: coefficient.value * token.value,
+    value: Math.round(coefficient.value * token.value),
     multiplier: token.value,
     endIndex: coefficient.endIndex + 1,
   };
