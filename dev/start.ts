@@ -9,6 +9,7 @@ import { getUrls, LOOPBACK_HOST } from './stack/addresses';
 import { addCleanup, runWithCleanup } from './stack/cleanup';
 import type { StackConfig } from './stack/environment';
 import { assertPrerequisites, findBusyPort, SetupError } from './stack/prerequisites';
+import { serveStaffExport } from './stack/serveStaffExport';
 import { startMetro } from './stack/startMetro';
 import { startStack } from './stack/startStack';
 import { warmFunctions } from './stack/warmFunctions';
@@ -63,6 +64,7 @@ async function runDevStack(): Promise<never> {
   const [context] = await Promise.all([
     startStack(config, true),
     startMetro(config).then(() => console.log('  App bundled.')),
+    serveStaffExport(config, true),
   ]);
   console.log('  Emulators and stand-ins started.');
   if ((await context.collections.users.limit(1).get()).empty) {

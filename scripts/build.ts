@@ -2,6 +2,7 @@ import { readdir, readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { bundleFunctions } from './bundleFunctions';
 import { exportExpoApp } from './expo';
+import { exportNextSite } from './next';
 import { resolveFromRoot } from './paths';
 
 function assertNoDevSources(bundleName: string, sourcePaths: string[]): void {
@@ -43,3 +44,5 @@ assertNoDevSources(
   'apps/mobile/dist',
   await extractSourcePaths(resolveFromRoot('apps/mobile/dist')),
 );
+
+assertNoDevSources('apps/admin/out', await extractSourcePaths(await exportNextSite('apps/admin')));

@@ -1,0 +1,1 @@
+export { default, generateStaticParams } from '@goreto/admin/src/app/[[...segments]]/page';

@@ -1,0 +1,13 @@
+'use client';
+
+import { StaffSite } from '@goreto/admin/src/StaffSite';
+import type { StaffServices } from '@goreto/admin/src/services';
+import type { PropsWithChildren, ReactNode } from 'react';
+
+async function connect(): Promise<StaffServices> {
+  return (await import('../connectDevServices')).connectDevServices();
+}
+
+export default function DevLayout({ children }: PropsWithChildren): ReactNode {
+  return <StaffSite connect={connect}>{children}</StaffSite>;
+}
