@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './test/support/chromium';
 
+const STAFF_PROJECT = { testDir: 'test/staff', use: { viewport: { width: 1440, height: 900 } } };
+
 export default defineConfig({
   outputDir: '.dev/test-results',
   // Journeys share one database and one clock.
@@ -16,6 +18,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'test/journeys' },
+    { ...STAFF_PROJECT, name: 'staff', testIgnore: 'screens.spec.ts' },
+    { ...STAFF_PROJECT, name: 'screens-staff', testMatch: 'screens.spec.ts' },
     { name: 'screens-390', testDir: 'test/screens', use: { deviceScaleFactor: 2 } },
     {
       name: 'screens-360',
