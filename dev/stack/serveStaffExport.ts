@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { watch } from 'node:fs';
+import { readdirSync, statSync } from 'node:fs';
 import { cp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import express from 'express';
@@ -10,6 +10,15 @@ import { addCleanup } from './cleanup';
 import type { StackConfig } from './environment';
 
 const SOURCE_DIRECTORIES = ['apps/admin/src', 'packages/client/src', 'packages/core/src'];
+
+function getLastEditTime(): number {
+  const sourcePaths = SOURCE_DIRECTORIES.flatMap((directory) =>
+    readdirSync(resolveFromRoot(directory), { recursive: true, encoding: 'utf8' }).map((name) =>
+      resolveFromRoot(directory, name),
+    ),
+  );
+  return Math.max(...sourcePaths.map((sourcePath) => statSync(sourcePath).mtimeMs));
+}
 
 /**
  * Builds and serves the staff site. An interactive stack builds it on the first request, and again
@@ -22,25 +31,25 @@ export async function serveStaffExport(config: StackConfig, isInteractive = fals
   const buildSite = async (): Promise<void> =>
     cp(await exportNextSite('dev/staff'), exportDirectory, { recursive: true });
 
-  let isStale = isInteractive;
-  let latestBuild = Promise.resolve();
+  const app = express();
   if (isInteractive) {
-    for (const directory of SOURCE_DIRECTORIES)
-      watch(resolveFromRoot(directory), { recursive: true }, () => (isStale = true));
-  } else {
-    await buildSite();
-  }
-
-  const server = express()
-    .use(async (request, _response, next) => {
-      if (isStale && request.get('Sec-Fetch-Dest') !== 'empty') {
-        isStale = false;
+    let buildStartedAt = 0;
+    let latestBuild = Promise.resolve();
+    app.use(async (request, _response, next) => {
+      const isPageLoad = request.method === 'GET' && request.path.endsWith('/');
+      if (isPageLoad && getLastEditTime() > buildStartedAt) {
+        console.log('Building the staff site…');
+        buildStartedAt = Date.now();
+        // Builds run one at a time. After a failed one, the next page load builds again.
         latestBuild = latestBuild.then(buildSite, buildSite);
+        latestBuild.catch(() => (buildStartedAt = 0));
       }
       await latestBuild;
       next();
-    })
-    .use(express.static(exportDirectory))
-    .listen(getPort(config.basePort, 'staff'), LOOPBACK_HOST);
-  await once(server, 'listening');
+    });
+  } else {
+    await buildSite();
+  }
+  app.use(express.static(exportDirectory));
+  await once(app.listen(getPort(config.basePort, 'staff'), LOOPBACK_HOST), 'listening');
 }

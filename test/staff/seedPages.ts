@@ -11,29 +11,30 @@ import {
 /** Gives every page and dialog something to show, and returns their paths by name. */
 export async function seedPages(stack) {
   const { registrationNo } = await stack.getRecord('operators', 'khumbu');
-  const [application, report, userId, problem, { booking, refundId }, { paymentId }] =
-    await Promise.all([
-      createApplication(stack, { businessName: 'Dudh Koshi Guides', registrationNo }),
-      createReport(stack, 'It advertises another business.'),
-      createDeletionRequest(stack, 'Nima Lama'),
-      createProblem(stack, 'The guide never came, and we paid for a jeep back to town ourselves.'),
-      createStuckRefund(stack),
-      createStuckPayment(stack),
-      createCompletedBooking(stack, { operatorId: 'khumbu', daysAgo: 6, discountPaisa: 500_000 }),
-      stack.callAction('admin', 'staff.saveReward', {
-        rewardId: 'tea',
-        title: 'Tea on us',
-        costPoints: '500',
-        discount: '500',
-      }),
-      stack.callAction('admin', 'staff.savePermitFee', {
-        permitFeeId: 'entry',
-        name: 'Conservation area entry',
-        region: 'annapurna',
-        fees: { nepali: '100', saarc: '1,000', other: '3,000' },
-        checkedOn: '2027-01-01',
-      }),
-    ]);
+  // These run in sequence, because one scenario's sweep would time out another's back-dated booking.
+  const application = await createApplication(stack, {
+    businessName: 'Dudh Koshi Guides',
+    registrationNo,
+  });
+  const report = await createReport(stack, 'It advertises another business.');
+  const userId = await createDeletionRequest(stack, 'Nima Lama');
+  const problem = await createProblem(stack);
+  const { booking, refundId } = await createStuckRefund(stack);
+  const { paymentId } = await createStuckPayment(stack);
+  await createCompletedBooking(stack, { operatorId: 'khumbu', daysAgo: 6, discountPaisa: 500_000 });
+  await stack.callAction('admin', 'staff.saveReward', {
+    rewardId: 'tea',
+    title: 'Tea on us',
+    costPoints: '500',
+    discount: '500',
+  });
+  await stack.callAction('admin', 'staff.savePermitFee', {
+    permitFeeId: 'entry',
+    name: 'Conservation area entry',
+    region: 'annapurna',
+    fees: { nepali: '100', saarc: '1,000', other: '3,000' },
+    checkedOn: '2027-01-01',
+  });
   await stack.callAction('admin', 'staff.recordPayout', {
     operatorId: 'khumbu',
     amount: '40k',

@@ -1,5 +1,6 @@
 import type { RecordOf } from '@goreto/core';
 import { useQueries } from '@tanstack/react-query';
+import { usePathname } from 'next/navigation';
 import { useEffect } from 'react';
 import { useServices } from '../services';
 import { refetchServerQueries, SERVER_KEY } from './queryClient';
@@ -41,9 +42,11 @@ export function useQueueCounts(): QueueCounts {
   return Object.fromEntries(QUEUE_NAMES.map((name, index) => [name, results[index]?.data]));
 }
 
-/** Firestore cannot listen to a count, so a queue is recounted when its last item changes. */
-export function useRecountOnArrival(): void {
+/** Firestore cannot listen to a count, so queues are recounted on navigation and on new work. */
+export function useQueueRecounts(): void {
   const { client } = useServices();
+  const pathname = usePathname();
+  useEffect(() => refetchServerQueries(COUNT_KEY), [pathname]);
   useEffect(() => {
     const unsubscribers = QUEUE_NAMES.map((name) => {
       const recountQueue = (): void => refetchServerQueries(COUNT_KEY, name);

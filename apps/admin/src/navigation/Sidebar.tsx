@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { CountBadge } from '../components/base/CountBadge';
 import { Icon } from '../components/base/Icon';
 import { Logo } from '../components/base/Logo';
-import { QUEUE_NAMES, useQueueCounts, useRecountOnArrival, type QueueCounts } from '../data/queues';
+import { QUEUE_NAMES, useQueueCounts, useQueueRecounts, type QueueCounts } from '../data/queues';
 import { getSectionUrl, SECTION_BY_QUEUE, SECTION_GROUPS, type SectionName } from './sections';
 
 function SectionLink({ name, counts }: { name: SectionName; counts: QueueCounts }): ReactNode {
@@ -28,7 +28,7 @@ function SectionLink({ name, counts }: { name: SectionName; counts: QueueCounts 
 
 export function Sidebar(): ReactNode {
   const counts = useQueueCounts();
-  useRecountOnArrival();
+  useQueueRecounts();
   return (
     <nav
       aria-label={t('navigation.label')}

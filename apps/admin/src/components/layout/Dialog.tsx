@@ -57,8 +57,13 @@ export function Dialog({ title, size = 'medium', onClose, children }: DialogProp
   );
 }
 
+/** Focusable, so that the keyboard can scroll it. */
 export function DialogBody({ children }: PropsWithChildren): ReactNode {
-  return <div className="grid gap-4 overflow-y-auto p-5">{children}</div>;
+  return (
+    <div tabIndex={0} className="grid gap-4 overflow-y-auto p-5 -outline-offset-2">
+      {children}
+    </div>
+  );
 }
 
 export function DialogFooter({ children }: PropsWithChildren): ReactNode {

@@ -16,7 +16,7 @@ export interface TableProps<Row> {
 }
 
 function getCellClasses({ isRightAligned }: Pick<Column<unknown>, 'isRightAligned'>): string {
-  return `px-4 py-2.5 ${isRightAligned ? 'text-right whitespace-nowrap tabular-nums' : 'max-w-md text-left wrap-break-word'}`;
+  return `px-4 py-2.5 ${isRightAligned ? 'text-right whitespace-nowrap tabular-nums has-[button]:py-1' : 'max-w-md text-left wrap-break-word'}`;
 }
 
 export function Table<Row extends { id: string }>({

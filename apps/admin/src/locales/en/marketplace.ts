@@ -26,6 +26,7 @@ export const bookings = {
   empty: 'Bookings appear as travellers make them. Try another status.',
   dialogTitle: 'Booking {{reference}}',
   trip: 'Trip',
+  erasedTraveller: 'Deleted account',
   dates: 'Dates',
   price: 'Price',
   travellers: 'Travellers',

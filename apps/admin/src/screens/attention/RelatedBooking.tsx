@@ -12,6 +12,7 @@ import { useRecord } from '../../data/useLiveQuery';
 import { getSectionUrl } from '../../navigation/sections';
 import { TripFacts } from '../bookings/BookingFacts';
 import { CancelBookingButton } from '../bookings/CancelBookingButton';
+import { getTravellerName } from '../bookings/getTravellerName';
 
 export function createBookingColumns(): Column<{ bookingId: string }>[] {
   const createBookingColumn = (
@@ -23,7 +24,7 @@ export function createBookingColumns(): Column<{ bookingId: string }>[] {
     ));
   return [
     createBookingColumn(t('fields.booking'), ({ reference }) => reference),
-    createBookingColumn(t('fields.traveller'), ({ travellerName }) => travellerName),
+    createBookingColumn(t('fields.traveller'), getTravellerName),
   ];
 }
 

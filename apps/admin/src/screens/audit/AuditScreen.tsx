@@ -16,7 +16,7 @@ function describeAction({ action }: AuditEntry): string {
 }
 
 function renderTarget({ targetIds }: AuditEntry): ReactNode {
-  const { bookingId, operatorId, listingId } = targetIds;
+  const { bookingId, operatorId, listingId, reviewId, rewardId, permitFeeId } = targetIds;
   if (bookingId) {
     return (
       <Link href={getSectionUrl('bookings', { id: bookingId })} className="text-link">
@@ -37,6 +37,12 @@ function renderTarget({ targetIds }: AuditEntry): ReactNode {
   }
   if (listingId)
     return <RecordText collection="listings" id={listingId} getText={({ title }) => title} />;
+  if (reviewId)
+    return <RecordText collection="reviews" id={reviewId} getText={({ title }) => title} />;
+  if (rewardId)
+    return <RecordText collection="rewards" id={rewardId} getText={({ title }) => title} />;
+  if (permitFeeId)
+    return <RecordText collection="permitFees" id={permitFeeId} getText={({ name }) => name} />;
   return <span className="text-xs text-muted">{Object.values(targetIds).join(', ')}</span>;
 }
 

@@ -3,7 +3,9 @@ import { t } from 'i18next';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { Fact, FactList } from '../../components/base/Facts';
+import { formatDateRange } from '../../i18n/formatDateRange';
 import { getSectionUrl } from '../../navigation/sections';
+import { getTravellerName } from './getTravellerName';
 import { StatusPill } from './StatusPill';
 
 /** Rows for an enclosing `FactList`. */
@@ -14,11 +16,9 @@ export function TripFacts({ booking }: { booking: Booking }): ReactNode {
         <StatusPill status={booking.status} />
       </Fact>
       <Fact label={t('fields.listing')}>{booking.trip.title}</Fact>
-      <Fact label={t('bookings.dates')}>
-        {t('common.dateRange', { fromDate: booking.startDate, toDate: booking.endDate })}
-      </Fact>
+      <Fact label={t('bookings.dates')}>{formatDateRange(booking.startDate, booking.endDate)}</Fact>
       <Fact label={t('fields.traveller')}>
-        {booking.travellerName}
+        {getTravellerName(booking)}
         <span className="block font-normal text-muted">{formatPhone(booking.contactPhone)}</span>
       </Fact>
       <Fact label={t('fields.operator')}>

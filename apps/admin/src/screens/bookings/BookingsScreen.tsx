@@ -17,6 +17,7 @@ import {
 } from '../../navigation/urlState';
 import { BookingDialog } from './BookingDialog';
 import { findBookings } from './findBookings';
+import { getTravellerName } from './getTravellerName';
 import { StatusPill } from './StatusPill';
 
 const TABS = ['all', ...BOOKING_STATUSES] as const;
@@ -24,7 +25,7 @@ const TABS = ['all', ...BOOKING_STATUSES] as const;
 function createColumns(): Column<Booking>[] {
   return [
     createColumn(t('fields.reference'), ({ reference }) => reference),
-    createColumn(t('fields.traveller'), ({ travellerName }) => travellerName),
+    createColumn(t('fields.traveller'), getTravellerName),
     createColumn(t('fields.listing'), ({ trip }) => trip.title),
     createColumn(t('fields.starts'), ({ startDate }) => formatDate(startDate)),
     createColumn(t('fields.status'), ({ status }) => <StatusPill status={status} />),

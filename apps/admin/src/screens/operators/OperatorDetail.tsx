@@ -53,7 +53,7 @@ export function OperatorDetail({ id }: { id: string }): ReactNode {
   const resource = useRecord('operators', id);
   return (
     <>
-      <div className="-my-3 -ml-3.5">
+      <div className="-mt-3 -mb-2 -ml-3.5">
         {/* The row that had the focus is gone. */}
         <Button
           autoFocus

@@ -2,6 +2,7 @@ import { formatDate, type Overview } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Panel } from '../../components/layout/Panel';
+import { formatDateRange } from '../../i18n/formatDateRange';
 
 const SERIES_CLASSES = {
   bookingCount: 'bg-blue',
@@ -33,7 +34,7 @@ function PeriodBars(props: PeriodChartProps & { period: Period; axisMax: number 
   const { period, series, formatValue, axisMax } = props;
   const { fromDate, toDate } = period;
   const lines = [
-    fromDate === toDate ? formatDate(fromDate) : t('common.dateRange', { fromDate, toDate }),
+    formatDateRange(fromDate, toDate),
     ...series.map((name) => `${t(`overview.${name}`)}: ${formatValue(period[name])}`),
   ];
   return (

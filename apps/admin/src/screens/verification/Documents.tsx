@@ -10,6 +10,13 @@ function DocumentPreview({ fileId, label }: { fileId: string; label: string }): 
   const link = useServerQuery(['documentUrl', fileId], (client) =>
     client.callAction('account.getDocumentUrl', { fileId }),
   );
+
+  function enlargeDocument(): void {
+    // The link expires after 10 minutes, and the viewer loads the file again.
+    link.retry();
+    setIsEnlarged(true);
+  }
+
   return (
     <div className="card min-h-72">
       <ResourceView resource={link}>
@@ -18,7 +25,7 @@ function DocumentPreview({ fileId, label }: { fileId: string; label: string }): 
             <button
               type="button"
               aria-label={t('verification.enlarge', { label })}
-              onClick={() => setIsEnlarged(true)}
+              onClick={enlargeDocument}
               className="block w-full cursor-zoom-in"
             >
               <img src={url} alt={label} className="h-64 w-full bg-fill object-contain p-2" />
