@@ -14,7 +14,11 @@ async function sendMessage(app, text) {
   await app.press('Send');
 }
 
-test('messages sent offline survive a restart, arrive once and in order, and are read', async ({ app, openApp, stack }) => {
+test('messages sent offline survive a restart, arrive once and in order, and are read', async ({
+  app,
+  openApp,
+  stack,
+}) => {
   const { operatorId, threadId } = await openThread(app, stack);
   await app.blockBackend();
   await sendMessage(app, 'First');
@@ -35,7 +39,10 @@ test('messages sent offline survive a restart, arrive once and in order, and are
   expect(messages.map(({ body }) => body)).toEqual(['First', 'Second']);
 });
 
-test('a restart between a write and its acknowledgement leaves one message', async ({ app, stack }) => {
+test('a restart between a write and its acknowledgement leaves one message', async ({
+  app,
+  stack,
+}) => {
   const { threadId } = await openThread(app, stack);
   await app.blockBackend();
   await sendMessage(app, 'Once');
@@ -50,7 +57,10 @@ test('a restart between a write and its acknowledgement leaves one message', asy
   expect(await stack.listRecords('messages', { threadId, body: 'Once' })).toHaveLength(1);
 });
 
-test('a queued message to someone who has blocked the sender says that it cannot be delivered', async ({ app, stack }) => {
+test('a queued message to someone who has blocked the sender says that it cannot be delivered', async ({
+  app,
+  stack,
+}) => {
   const { operatorId, threadId } = await openThread(app, stack);
   await app.blockBackend();
   await sendMessage(app, 'Hello?');
@@ -66,7 +76,10 @@ test('over-long text is stopped with a counter and not cut', async ({ app, stack
   await expect(app.findControl('Send')).toBeDisabled();
 });
 
-test("a reported chat shows its messages in the admin's moderation list", async ({ app, stack }) => {
+test("a reported chat shows its messages in the admin's moderation list", async ({
+  app,
+  stack,
+}) => {
   await openThread(app, stack);
   await sendMessage(app, 'Why do you want cash?');
   await app.expectText(/· sent$/);
@@ -79,7 +92,10 @@ test("a reported chat shows its messages in the admin's moderation list", async 
   await app.expectText('Test Traveller: Why do you want cash?');
 });
 
-test('after signing out, the phone holds no file, queued message or push token of that user', async ({ app, stack }) => {
+test('after signing out, the phone holds no file, queued message or push token of that user', async ({
+  app,
+  stack,
+}) => {
   const { threadId } = await openThread(app, stack);
   const { travellerId } = await stack.getRecord('threads', threadId);
   await app.page.route('**/Write/**', (route) => route.abort());
@@ -91,6 +107,8 @@ test('after signing out, the phone holds no file, queued message or push token o
   await app.press('Sign out');
   await app.expectText('Sign in with Google');
 
-  expect(await app.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(new RegExp(`Private words|${travellerId}`));
+  expect(await app.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(
+    new RegExp(`Private words|${travellerId}`),
+  );
   expect((await stack.getRecord('users', travellerId)).pushToken).toBeNull();
 });

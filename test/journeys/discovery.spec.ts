@@ -9,12 +9,18 @@ async function searchFor(app, text) {
   await app.page.keyboard.press('Enter');
 }
 
-test('acceptance 9: "short trek under 30000" shows the chip and only prices within it', async ({ app }) => {
+test('acceptance 9: "short trek under 30000" shows the chip and only prices within it', async ({
+  app,
+}) => {
   await app.signIn('asha');
   await searchFor(app, 'short trek under 30000');
   await app.expectText('Up to NPR 30,000');
   await app.expectText('Mardi Himal Trek');
-  const prices = await app.page.getByTestId('listing-card').getByText(/^NPR/).filter({ visible: true }).allTextContents();
+  const prices = await app.page
+    .getByTestId('listing-card')
+    .getByText(/^NPR/)
+    .filter({ visible: true })
+    .allTextContents();
   expect(Math.max(...prices.map(parseRupees))).toBe(2_600_000);
 });
 
@@ -57,7 +63,10 @@ test('a search with no network shows saved results and the banner', async ({ app
   await app.expectText('Phewa Lakefront Hotel');
 });
 
-test('acceptance 7: a viewed forecast shows offline with its "as of" time', async ({ app, stack }) => {
+test('acceptance 7: a viewed forecast shows offline with its "as of" time', async ({
+  app,
+  stack,
+}) => {
   await app.signIn('asha', 'listings/everest-base-camp-trek');
   const asOfText = await app.findText(/^Sample forecast, as of/).textContent();
   await stack.standIns.clock.advance(4 * HOUR_MS);
@@ -73,7 +82,10 @@ test('with no saved forecast and no server, the strip says so', async ({ app }) 
   await app.expectText('Forecast unavailable');
 });
 
-test('acceptance 8: a price cut to 44,000 pushes the alert for 45,000 and makes it inactive', async ({ app, openApp }) => {
+test('acceptance 8: a price cut to 44,000 pushes the alert for 45,000 and makes it inactive', async ({
+  app,
+  openApp,
+}) => {
   await app.signIn('asha', 'listings/manaslu-circuit-trek');
   await app.press('Set price alert');
   await app.fillField('Target price per person (NPR)', '45,000');
@@ -108,7 +120,10 @@ test('a withdrawn listing in the wishlist says so', async ({ app, stack }) => {
   const { id: listingId, operatorId } = await stack.createListing({ title: 'Short-lived Trek' });
   await app.signIn('asha');
   await app.press('Add Short-lived Trek to wishlist');
-  await stack.callAction(operatorId, 'catalogue.setListingStatus', { listingId, status: 'archived' });
+  await stack.callAction(operatorId, 'catalogue.setListingStatus', {
+    listingId,
+    status: 'archived',
+  });
   await app.openPath('wishlist');
   await app.expectText('This listing has been withdrawn');
 });
@@ -121,5 +136,7 @@ test('Compare marks the best of four treks and refuses a fifth', async ({ app })
   }
   await app.expectText(/You can compare up to 4 treks/);
   await app.openPath('compare');
-  await expect(app.page.getByLabel('Mardi Himal Trek · NPR 15,500 · best in this row')).toBeVisible();
+  await expect(
+    app.page.getByLabel('Mardi Himal Trek · NPR 15,500 · best in this row'),
+  ).toBeVisible();
 });

@@ -20,7 +20,10 @@ test('the assistant follows up, and its card opens the listing', async ({ app })
 });
 
 for (const mode of ['fail', 'stall']) {
-  test(`when the model is set to ${mode}, the assistant says so and keeps the question`, async ({ app, stack }) => {
+  test(`when the model is set to ${mode}, the assistant says so and keeps the question`, async ({
+    app,
+    stack,
+  }) => {
     await stack.standIns.model.setMode(mode);
     await askAssistant(app, 'An easy trek?');
     await app.expectText('Assistant unavailable, try again');

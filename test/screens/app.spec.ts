@@ -5,7 +5,11 @@ import { captureScreen } from './captureScreen';
 
 /** The same tour runs in each project's language, with `texts` as its catalogue. */
 const test = baseTest.extend({
-  texts: ({ locale }, provide) => provide(requireTypeScript(`../../apps/mobile/src/locales/${locale.slice(0, 2)}`, import.meta.url).catalogue),
+  texts: ({ locale }, provide) =>
+    provide(
+      requireTypeScript(`../../apps/mobile/src/locales/${locale.slice(0, 2)}`, import.meta.url)
+        .catalogue,
+    ),
 });
 
 test.beforeAll(({ stack }) => stack.resetData('sample'));

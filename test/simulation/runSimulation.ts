@@ -13,12 +13,21 @@ class SimulatedCrash extends Error {}
 
 async function createWorld(backend, seed) {
   await backend.createAccount({ id: 'admin', role: 'admin' });
-  await backend.callAction('admin', 'staff.saveReward', { rewardId: 'reward', title: 'Reward', costPoints: '100', discount: '1000' });
+  await backend.callAction('admin', 'staff.saveReward', {
+    rewardId: 'reward',
+    title: 'Reward',
+    costPoints: '100',
+    discount: '1000',
+  });
   const world = {
     backend,
     random: createRandom(seed),
-    travellerIds: await Promise.all(Array.from({ length: 6 }, (_, index) => backend.createAccount({ id: `traveller${index}` }))),
-    listings: await Promise.all(PRICES_PAISA.map((pricePaisa) => backend.createListing({ pricePaisa, days: 2 }))),
+    travellerIds: await Promise.all(
+      Array.from({ length: 6 }, (_, index) => backend.createAccount({ id: `traveller${index}` })),
+    ),
+    listings: await Promise.all(
+      PRICES_PAISA.map((pricePaisa) => backend.createListing({ pricePaisa, days: 2 })),
+    ),
     departures: [],
     bookings: [],
     payments: [],
@@ -79,6 +88,7 @@ export async function runSimulation(backend, { seed, stepCount }) {
   const counts = {};
   const entries = (await backend.listRecords('bookings')).flatMap(({ history }) => history);
   for (const { event } of entries) counts[event] = (counts[event] ?? 0) + 1;
-  for (const name of ['payments', 'refunds', 'invoices', 'vouchers', 'payouts']) counts[name] = (await backend.listRecords(name)).length;
+  for (const name of ['payments', 'refunds', 'invoices', 'vouchers', 'payouts'])
+    counts[name] = (await backend.listRecords(name)).length;
   return counts;
 }

@@ -10,7 +10,14 @@ async function setUp() {
   const { threadId } = await backend.callAction(travellerId, 'account.openThread', { listingId });
   await backend.callAction(operatorId, 'account.setPushToken', { pushToken: 'phone' });
   async function sendMessage() {
-    const message = { threadId, senderId: travellerId, clientId: 'client-id', body: 'Namaste', sentAt: FieldValue.serverTimestamp(), readAt: null };
+    const message = {
+      threadId,
+      senderId: travellerId,
+      clientId: 'client-id',
+      body: 'Namaste',
+      sentAt: FieldValue.serverTimestamp(),
+      readAt: null,
+    };
     const { id } = await backend.context.collections.messages.add(message);
     await handleNewMessage(backend.context, { ...message, id });
   }
@@ -21,10 +28,16 @@ async function setUp() {
 test('a message that is written twice is kept and pushed once', async () => {
   const { backend, sendMessage } = await setUp();
   await sendMessage();
-  expect([(await backend.listRecords('messages')).length, backend.push.listEntries().length]).toEqual([1, 1]);
+  expect([
+    (await backend.listRecords('messages')).length,
+    backend.push.listEntries().length,
+  ]).toEqual([1, 1]);
 });
 
-test.each([['operatorId', 0], ['travellerId', 1]])('after %s reads the thread, the operator has %i unread', async (reader, unreadCount) => {
+test.each([
+  ['operatorId', 0],
+  ['travellerId', 1],
+])('after %s reads the thread, the operator has %i unread', async (reader, unreadCount) => {
   const fixture = await setUp();
   const { backend, threadId, operatorId } = fixture;
   await backend.callAction(fixture[reader], 'account.markThreadRead', { threadId });
@@ -34,16 +47,25 @@ test.each([['operatorId', 0], ['travellerId', 1]])('after %s reads the thread, t
 test('a block carries over to a new thread between the same people', async () => {
   const { backend, threadId, operatorId, travellerId } = await setUp();
   await backend.callAction(operatorId, 'account.setThreadBlocked', { threadId, isBlocked: true });
-  const opened = await backend.callAction(travellerId, 'account.openThread', { listingId: (await backend.createListing({ operatorId })).id });
+  const opened = await backend.callAction(travellerId, 'account.openThread', {
+    listingId: (await backend.createListing({ operatorId })).id,
+  });
   expect((await backend.getRecord('threads', opened.threadId)).blockedBy).toEqual([operatorId]);
 });
 
 test('a stranger cannot report a thread', async () => {
   const { backend, threadId } = await setUp();
-  await expect(backend.callAction(await backend.createAccount(), 'account.reportThread', { threadId, reason: 'Curious' })).rejects.toThrow('not_found');
+  await expect(
+    backend.callAction(await backend.createAccount(), 'account.reportThread', {
+      threadId,
+      reason: 'Curious',
+    }),
+  ).rejects.toThrow('not_found');
 });
 
 test('an operator cannot message their own listing', async () => {
   const { backend, listingId, operatorId } = await setUp();
-  await expect(backend.callAction(operatorId, 'account.openThread', { listingId })).rejects.toThrow('own_listing');
+  await expect(backend.callAction(operatorId, 'account.openThread', { listingId })).rejects.toThrow(
+    'own_listing',
+  );
 });

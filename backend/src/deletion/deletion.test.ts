@@ -20,17 +20,33 @@ async function dumpEverything({ context }) {
 /** Leaves the traveller Zyxwana and the operator Test Treks in as many places as the product can. */
 async function setUpHistory() {
   const backend = createTestBackend();
-  const booking = await backend.createBooking({ travellerId: await backend.createAccount({ name: 'Zyxwana Rai' }), status: 'fully_paid' });
+  const booking = await backend.createBooking({
+    travellerId: await backend.createAccount({ name: 'Zyxwana Rai' }),
+    status: 'fully_paid',
+  });
   const { id: bookingId, travellerId, operatorId } = booking;
   const text = 'Zyxwana here, on 9841234567';
-  await backend.callAction(travellerId, 'bookings.setGuests', { bookingId, guests: [{ name: 'Zyxwana Rai', nationality: 'Nepali' }] });
-  await backend.callAction(travellerId, 'bookings.issueInvoice', { invoiceId: booking.invoices[0].id });
+  await backend.callAction(travellerId, 'bookings.setGuests', {
+    bookingId,
+    guests: [{ name: 'Zyxwana Rai', nationality: 'Nepali' }],
+  });
+  await backend.callAction(travellerId, 'bookings.issueInvoice', {
+    invoiceId: booking.invoices[0].id,
+  });
   const { threadId } = await backend.callAction(travellerId, 'account.openThread', { bookingId });
-  await backend.context.collections.messages.add({ threadId, senderId: operatorId, body: 'Namaste Zyxwana', sentAt: FieldValue.serverTimestamp() });
+  await backend.context.collections.messages.add({
+    threadId,
+    senderId: operatorId,
+    body: 'Namaste Zyxwana',
+    sentAt: FieldValue.serverTimestamp(),
+  });
   await backend.callAction(travellerId, 'account.reportThread', { threadId, reason: text });
   await backend.runSweepsAt(booking.deadlineAt);
   await backend.callAction(travellerId, 'catalogue.saveReview', { bookingId, rating: 4, text });
-  await backend.callAction(operatorId, 'catalogue.replyToReview', { reviewId: bookingId, reply: 'Thanks Zyxwana, from Test Treks' });
+  await backend.callAction(operatorId, 'catalogue.replyToReview', {
+    reviewId: bookingId,
+    reply: 'Thanks Zyxwana, from Test Treks',
+  });
   await backend.callAction(travellerId, 'bookings.reportProblem', { bookingId, description: text });
   await backend.submitVerification(operatorId, { businessName: 'Test Treks' });
   return { backend, booking };
@@ -46,7 +62,10 @@ test('every collection is erased or declared free of personal data', () => {
   expect(Object.keys(ERASURE_RULES).sort()).toEqual([...COLLECTION_NAMES].sort());
 });
 
-test.each([['travellerId', 'Zyxwana|9841234567'], ['operatorId', 'Test Operator|Test Treks']])("erasing the %s leaves no trace of their name or phone", async (party, names) => {
+test.each([
+  ['travellerId', 'Zyxwana|9841234567'],
+  ['operatorId', 'Test Operator|Test Treks'],
+])('erasing the %s leaves no trace of their name or phone', async (party, names) => {
   const { backend, booking } = await setUpHistory();
   const { phone } = await backend.getRecord('users', booking[party]);
   const traces = new RegExp(`${names}|${phone.slice(4)}`);
@@ -59,7 +78,10 @@ test.each([['travellerId', 'Zyxwana|9841234567'], ['operatorId', 'Test Operator|
 test('amounts, invoice numbers and stars stay', async () => {
   const { backend, booking } = await setUpHistory();
   await requestAndWait(backend, booking.travellerId);
-  expect(await backend.getRecord('bookings', booking.id)).toMatchObject({ paidPaisa: 10_000_000, invoices: booking.invoices });
+  expect(await backend.getRecord('bookings', booking.id)).toMatchObject({
+    paidPaisa: 10_000_000,
+    invoices: booking.invoices,
+  });
   expect(await backend.getRecord('reviews', booking.id)).toMatchObject({ rating: 4, text: '' });
 });
 
@@ -75,7 +97,10 @@ test('a withdrawn request erases nothing', async () => {
 
 async function setUpLiveBooking(dayCount) {
   const backend = createTestBackend();
-  const booking = await backend.createBooking({ departure: await backend.createDeparture({ daysAhead: 60 }), status: 'fully_paid' });
+  const booking = await backend.createBooking({
+    departure: await backend.createDeparture({ daysAhead: 60 }),
+    status: 'fully_paid',
+  });
   await requestAndWait(backend, booking.travellerId, dayCount);
   return { backend, booking };
 }
@@ -83,7 +108,9 @@ async function setUpLiveBooking(dayCount) {
 test('an admin cannot finish early while a booking is live', async () => {
   const { backend, booking } = await setUpLiveBooking(0);
   const adminId = await backend.createAccount({ role: 'admin' });
-  await expect(backend.callAction(adminId, 'staff.completeDeletion', { userId: booking.travellerId })).rejects.toThrow('deletion_blocked');
+  await expect(
+    backend.callAction(adminId, 'staff.completeDeletion', { userId: booking.travellerId }),
+  ).rejects.toThrow('deletion_blocked');
 });
 
 test('a user with a live booking is warned on day 21', async () => {
@@ -93,5 +120,9 @@ test('a user with a live booking is warned on day 21', async () => {
 
 test('on day 28 a live booking ends on the normal terms', async () => {
   const { backend, booking } = await setUpLiveBooking(28);
-  expect(await backend.getRecord('bookings', booking.id)).toMatchObject({ status: 'cancelled', refundedPaisa: 8_000_000, travellerName: '' });
+  expect(await backend.getRecord('bookings', booking.id)).toMatchObject({
+    status: 'cancelled',
+    refundedPaisa: 8_000_000,
+    travellerName: '',
+  });
 });

@@ -14,14 +14,12 @@ export async function fileReport(
 ): Promise<void> {
   await consumeQuota(context, REPORT_QUOTA, reporterId);
   const id = deriveId(report.kind, report.subjectId, reporterId);
-  await context.collections.reports
-    .doc(id)
-    .set({
-      ...report,
-      id,
-      userIds: [...report.userIds, reporterId],
-      createdAt: context.clock.now(),
-    });
+  await context.collections.reports.doc(id).set({
+    ...report,
+    id,
+    userIds: [...report.userIds, reporterId],
+    createdAt: context.clock.now(),
+  });
 }
 
 export const closeReport: Handler<'staff.closeReport'> = (context, { reportId }) =>

@@ -15,7 +15,12 @@ describe('points', () => {
     const referrerId = await backend.createAccount({ id: 'asha', ...referrerFields });
     async function signUpFriend() {
       const { uid } = await backend.context.auth.createUser({ phoneNumber: '+9779841234567' });
-      return (await backend.callAction(uid, 'account.createUser', { name: 'Friend', referralCode: 'ASHA2222' })).id;
+      return (
+        await backend.callAction(uid, 'account.createUser', {
+          name: 'Friend',
+          referralCode: 'ASHA2222',
+        })
+      ).id;
     }
     const getBalance = async (userId) => (await backend.getRecord('users', userId)).pointsBalance;
     return { backend, referrerId, signUpFriend, travellerId: await signUpFriend(), getBalance };
@@ -24,7 +29,10 @@ describe('points', () => {
   test('a completion delivered three times makes one points entry and one referral entry', async () => {
     const { backend, referrerId, travellerId } = await setUp();
     await completeBooking(backend, { travellerId });
-    expect(await backend.listRecords('pointsEntries')).toMatchObject([{ userId: travellerId, delta: 1000 }, { userId: referrerId, delta: 500 }]);
+    expect(await backend.listRecords('pointsEntries')).toMatchObject([
+      { userId: travellerId, delta: 1000 },
+      { userId: referrerId, delta: 500 },
+    ]);
   });
 
   test("a friend's second booking earns no referral", async () => {
@@ -35,8 +43,13 @@ describe('points', () => {
   });
 
   test('an operator earns no referral on their own trip', async () => {
-    const { backend, referrerId, travellerId, getBalance } = await setUp({ role: 'operator', businessName: 'Asha Treks' });
-    const departure = await backend.createDeparture({ listing: await backend.createListing({ operatorId: referrerId }) });
+    const { backend, referrerId, travellerId, getBalance } = await setUp({
+      role: 'operator',
+      businessName: 'Asha Treks',
+    });
+    const departure = await backend.createDeparture({
+      listing: await backend.createListing({ operatorId: referrerId }),
+    });
     await completeBooking(backend, { travellerId, departure });
     expect(await getBalance(referrerId)).toBe(0);
   });
@@ -56,12 +69,20 @@ describe('vouchers', () => {
     const backend = createTestBackend();
     const travellerId = await backend.createAccount();
     await backend.context.collections.users.doc(travellerId).update({ pointsBalance });
-    await backend.context.collections.rewards.doc('reward').set({ id: 'reward', title: 'Reward', costPoints: 100, discountPaisa: 100_000 });
-    const redeem = (requestId = 'request') => backend.callAction(travellerId, 'account.redeemReward', { rewardId: 'reward', requestId });
+    await backend.context.collections.rewards
+      .doc('reward')
+      .set({ id: 'reward', title: 'Reward', costPoints: 100, discountPaisa: 100_000 });
+    const redeem = (requestId = 'request') =>
+      backend.callAction(travellerId, 'account.redeemReward', { rewardId: 'reward', requestId });
     async function bookWithVoucher(pricePaisa = 5_000_000) {
-      const departure = await backend.createDeparture({ listing: await backend.createListing({ pricePaisa }) });
+      const departure = await backend.createDeparture({
+        listing: await backend.createListing({ pricePaisa }),
+      });
       const input = await backend.buildBookingInput(departure, 3, 100_000);
-      return backend.callAction(travellerId, 'bookings.create', { ...input, voucherId: (await redeem()).id });
+      return backend.callAction(travellerId, 'bookings.create', {
+        ...input,
+        voucherId: (await redeem()).id,
+      });
     }
     return { backend, redeem, bookWithVoucher };
   }
@@ -78,12 +99,19 @@ describe('vouchers', () => {
     await expect(redeem()).rejects.toThrow('too_many_redemptions');
   });
 
-  test.each([[33_333, 20_000], [123_457, 270_371]])('at the price %i, %i is the total, invoiced and charged', async (pricePaisa, totalPaisa) => {
+  test.each([
+    [33_333, 20_000],
+    [123_457, 270_371],
+  ])('at the price %i, %i is the total, invoiced and charged', async (pricePaisa, totalPaisa) => {
     const { backend, bookWithVoucher } = await setUp();
     const booking = await backend.advanceBooking(await bookWithVoucher(pricePaisa), 'fully_paid');
     const [balanceInvoice, depositInvoice] = await backend.listRecords('invoices');
     const [deposit, balance] = backend.wallet.entries.values();
-    expect([booking.totalPaisa, balanceInvoice.paymentPaisa + depositInvoice.paymentPaisa, deposit.amountPaisa + balance.amountPaisa]).toEqual(Array(3).fill(totalPaisa));
+    expect([
+      booking.totalPaisa,
+      balanceInvoice.paymentPaisa + depositInvoice.paymentPaisa,
+      deposit.amountPaisa + balance.amountPaisa,
+    ]).toEqual(Array(3).fill(totalPaisa));
   });
 
   test('a voucher in use cannot be used again', async () => {

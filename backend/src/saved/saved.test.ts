@@ -10,15 +10,22 @@ describe('price alerts', () => {
     return {
       backend,
       listing,
-      setAlert: (target, listingId = listing.id) => backend.callAction(userId, 'catalogue.setPriceAlert', { listingId, target }),
+      setAlert: (target, listingId = listing.id) =>
+        backend.callAction(userId, 'catalogue.setPriceAlert', { listingId, target }),
       async changePrice(pricePaisa) {
         await backend.context.collections.listings.doc(listing.id).update({ pricePaisa });
-        await Promise.all([firePriceAlerts(backend.context, listing.id), firePriceAlerts(backend.context, listing.id)]);
+        await Promise.all([
+          firePriceAlerts(backend.context, listing.id),
+          firePriceAlerts(backend.context, listing.id),
+        ]);
       },
     };
   }
 
-  test.each([[4_500_001, 0], [4_500_000, 1]])('a target of 45,000 at the price %i sends %i notices', async (pricePaisa, noticeCount) => {
+  test.each([
+    [4_500_001, 0],
+    [4_500_000, 1],
+  ])('a target of 45,000 at the price %i sends %i notices', async (pricePaisa, noticeCount) => {
     const { backend, setAlert, changePrice } = await setUp();
     await setAlert('45,000');
     await changePrice(pricePaisa);
@@ -30,7 +37,13 @@ describe('price alerts', () => {
     const batch = backend.context.db.batch();
     for (let index = 0; index < 450; index += 1) {
       const id = `alert-${index}`;
-      batch.set(backend.context.collections.priceAlerts.doc(id), { id, userId: id, listingId: listing.id, targetPaisa: 4_500_000, active: true });
+      batch.set(backend.context.collections.priceAlerts.doc(id), {
+        id,
+        userId: id,
+        listingId: listing.id,
+        targetPaisa: 4_500_000,
+        active: true,
+      });
     }
     await batch.commit();
     await changePrice(4_400_000);
@@ -47,7 +60,9 @@ describe('price alerts', () => {
 
   test('of 25 alerts set at once, 20 are kept', async () => {
     const { backend, listing, setAlert } = await setUp();
-    const listings = await Promise.all(Array.from({ length: 25 }, () => backend.createListing({ operatorId: listing.operatorId })));
+    const listings = await Promise.all(
+      Array.from({ length: 25 }, () => backend.createListing({ operatorId: listing.operatorId })),
+    );
     await Promise.allSettled(listings.map(({ id }) => setAlert('45k', id)));
     expect(await backend.listRecords('priceAlerts')).toHaveLength(20);
   });
@@ -58,9 +73,16 @@ describe('a waitlist', () => {
     const backend = createTestBackend();
     const departure = await backend.createDeparture({ capacity: 2 });
     await backend.createBooking({ departure });
-    await backend.callAction(await backend.createAccount(), 'bookings.joinWaitlist', { departureId: departure.id, travellers: 2 });
+    await backend.callAction(await backend.createAccount(), 'bookings.joinWaitlist', {
+      departureId: departure.id,
+      travellers: 2,
+    });
     return {
-      setCapacity: (capacity) => backend.callAction(departure.operatorId, 'catalogue.updateDeparture', { departureId: departure.id, capacity }),
+      setCapacity: (capacity) =>
+        backend.callAction(departure.operatorId, 'catalogue.updateDeparture', {
+          departureId: departure.id,
+          capacity,
+        }),
       listNotices: () => backend.listRecords('notices', { key: 'account.seats_free' }),
     };
   }

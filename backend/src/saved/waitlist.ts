@@ -60,15 +60,13 @@ export const joinWaitlist: Handler<'bookings.joinWaitlist'> = async (
 
   await consumeQuota(context, JOIN_QUOTA, userId);
   const id = getSavedItemId(userId, departureId);
-  await waitlistEntries
-    .doc(id)
-    .set({
-      id,
-      userId,
-      departureId,
-      travellers,
-      purgeAt: new Date(getEndOfDay(departure.startDate)),
-    });
+  await waitlistEntries.doc(id).set({
+    id,
+    userId,
+    departureId,
+    travellers,
+    purgeAt: new Date(getEndOfDay(departure.startDate)),
+  });
   // Seats may have come free between the check and the write.
   await notifyWaitlist(context, departureId);
 };

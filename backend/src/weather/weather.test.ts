@@ -6,22 +6,38 @@ import { createOpenMeteoSource } from './openMeteo';
 
 describe('the Open-Meteo adapter', () => {
   async function fetchWith(handler, timeoutMs) {
-    return createOpenMeteoSource({ baseUrl: await startHttpServer(handler), timeoutMs }).fetchForecast({ lat: 27.98, lon: 86.83, altitudeM: 5160 });
+    return createOpenMeteoSource({
+      baseUrl: await startHttpServer(handler),
+      timeoutMs,
+    }).fetchForecast({ lat: 27.98, lon: 86.83, altitudeM: 5160 });
   }
-  const createReply = (unit) => ({ daily_units: { temperature_2m_max: unit }, daily: { time: ['2027-03-01'], temperature_2m_max: [0], weather_code: [null] } });
+  const createReply = (unit) => ({
+    daily_units: { temperature_2m_max: unit },
+    daily: { time: ['2027-03-01'], temperature_2m_max: [0], weather_code: [null] },
+  });
 
   test("asks for the point's height and Nepal's days", async () => {
     const handler = vi.fn((_request, response) => response.json(createReply('°C')));
     await fetchWith(handler);
-    expect(handler.mock.lastCall[0].query).toMatchObject({ latitude: '27.98', longitude: '86.83', elevation: '5160', timezone: 'Asia/Kathmandu' });
+    expect(handler.mock.lastCall[0].query).toMatchObject({
+      latitude: '27.98',
+      longitude: '86.83',
+      elevation: '5160',
+      timezone: 'Asia/Kathmandu',
+    });
   });
 
   test('keeps zero as zero and a missing value as null', async () => {
     const days = await fetchWith((_request, response) => response.json(createReply('°C')));
-    expect(days).toEqual([{ date: '2027-03-01', tMaxC: 0, tMinC: null, precipMm: null, code: null }]);
+    expect(days).toEqual([
+      { date: '2027-03-01', tMaxC: 0, tMinC: null, precipMm: null, code: null },
+    ]);
   });
 
-  test.each([...HTTP_FAILURES, ['Fahrenheit', (_request, response) => response.json(createReply('°F'))]])('rejects %s', async (_name, handler) => {
+  test.each([
+    ...HTTP_FAILURES,
+    ['Fahrenheit', (_request, response) => response.json(createReply('°F'))],
+  ])('rejects %s', async (_name, handler) => {
     await expect(fetchWith(handler, 500)).rejects.toThrow();
   });
 });
@@ -31,7 +47,11 @@ describe('getForecast', () => {
     const fetchForecast = vi.fn(async () => []);
     const backend = createTestBackend({ forecasts: { credit: 'Test', fetchForecast } });
     const { id: listingId } = await backend.createListing();
-    return { backend, fetchForecast, getForecast: () => backend.callAction('anyone', 'planning.getForecast', { listingId }) };
+    return {
+      backend,
+      fetchForecast,
+      getForecast: () => backend.callAction('anyone', 'planning.getForecast', { listingId }),
+    };
   }
 
   test('100 requests at once cause one fetch', async () => {
@@ -40,7 +60,10 @@ describe('getForecast', () => {
     expect(fetchForecast).toHaveBeenCalledOnce();
   });
 
-  test.each([[3 * HOUR_MS - 1, 1], [3 * HOUR_MS, 2]])('%i ms later there have been %i fetches', async (ageMs, fetchCount) => {
+  test.each([
+    [3 * HOUR_MS - 1, 1],
+    [3 * HOUR_MS, 2],
+  ])('%i ms later there have been %i fetches', async (ageMs, fetchCount) => {
     const { backend, fetchForecast, getForecast } = await setUp();
     await getForecast();
     backend.advanceTime(ageMs);

@@ -22,7 +22,9 @@ describe('checkAscent', () => {
   });
 
   test('names a fast night and a height for an extra one', () => {
-    expect(checkAscent([2610, 3440]).warnings).toEqual([{ kind: 'fastGain', night: 2, altitudeM: 3440, gainM: 830, extraNightAtM: 3000 }]);
+    expect(checkAscent([2610, 3440]).warnings).toEqual([
+      { kind: 'fastGain', night: 2, altitudeM: 3440, gainM: 830, extraNightAtM: 3000 },
+    ]);
   });
 
   test('returning to a height already slept at is no gain', () => {
@@ -32,16 +34,32 @@ describe('checkAscent', () => {
 
 describe('rankTreks', () => {
   const treks = SAMPLE_LISTINGS.filter(({ category }) => category === 'trek');
-  const rank = (changes) => rankTreks(treks, { fitness: 'high', days: 20, month: 10, maxAltitudeM: 6000, illness: 'none', ...changes });
+  const rank = (changes) =>
+    rankTreks(treks, {
+      fitness: 'high',
+      days: 20,
+      month: 10,
+      maxAltitudeM: 6000,
+      illness: 'none',
+      ...changes,
+    });
 
   test('in July, Mustang ranks above Everest', () => {
     const candidates = ['everest-base-camp-trek', 'upper-mustang-trek'].map(getSampleListing);
-    const { recommendations } = rankTreks(candidates, { fitness: 'high', days: 20, month: 7, maxAltitudeM: 6000, illness: 'none' });
+    const { recommendations } = rankTreks(candidates, {
+      fitness: 'high',
+      days: 20,
+      month: 7,
+      maxAltitudeM: 6000,
+      illness: 'none',
+    });
     expect(recommendations.map(({ listing }) => listing.region)).toEqual(['mustang', 'everest']);
   });
 
   test('days and height are hard limits', () => {
-    expect(rank({ days: 5, maxAltitudeM: 3500 }).recommendations).toMatchObject([{ listing: { routeId: 'poon-hill' } }]);
+    expect(rank({ days: 5, maxAltitudeM: 3500 }).recommendations).toMatchObject([
+      { listing: { routeId: 'poon-hill' } },
+    ]);
   });
 
   test('each route is offered once', () => {
@@ -55,7 +73,9 @@ describe('rankTreks', () => {
 });
 
 describe('the budget', () => {
-  const [withPermits, withoutPermits] = ['everest-base-camp-trek', 'upper-mustang-trek'].map((id) => toPlanItem(getSampleListing(id), 1));
+  const [withPermits, withoutPermits] = ['everest-base-camp-trek', 'upper-mustang-trek'].map((id) =>
+    toPlanItem(getSampleListing(id), 1),
+  );
 
   test('multiplies per-person amounts, and counts food only on days without meals', () => {
     const extras = {
@@ -69,7 +89,10 @@ describe('the budget', () => {
   });
 
   test('suggests no permit that a listing includes', () => {
-    const fees = [{ name: 'Sagarmatha', region: 'everest' }, { name: 'ACAP', region: 'mustang' }];
+    const fees = [
+      { name: 'Sagarmatha', region: 'everest' },
+      { name: 'ACAP', region: 'mustang' },
+    ];
     expect(listNeededPermits([withPermits, withoutPermits], fees)).toEqual([fees[1]]);
   });
 });
@@ -82,6 +105,9 @@ test.each([
   expect([items.includes(included), items.includes(excluded)]).toEqual([true, false]);
 });
 
-test.each([['2026-07-17', '1 Shrawan 2083'], ['2026-11-15', '29 Kartik 2083']])('%s is %s', (date, expected) => {
+test.each([
+  ['2026-07-17', '1 Shrawan 2083'],
+  ['2026-11-15', '29 Kartik 2083'],
+])('%s is %s', (date, expected) => {
   expect(formatBikramSambat(date)).toBe(expected);
 });

@@ -4,7 +4,11 @@ import { MEANINGS_BY_PHRASE } from './grammar/lexicon';
 import { MAX_SEARCH_TEXT_LENGTH, parseSearchText } from './parseSearchText';
 
 function parseFilters(text) {
-  const { unplacedWords: _words, hasForeignCurrency: _currency, ...filters } = parseSearchText(text);
+  const {
+    unplacedWords: _words,
+    hasForeignCurrency: _currency,
+    ...filters
+  } = parseSearchText(text);
   return filters;
 }
 
@@ -52,19 +56,33 @@ test.each([
   expect({ maxPricePaisa, minDays, maxDays }).toEqual({});
 });
 
-test.each([['Anapurna', 'annapurna'], ['Gosainkunda', 'langtang'], ['pokahra', 'pokhara'], ['evrest', 'everest']])('finds the region of "%s"', (text, region) => {
+test.each([
+  ['Anapurna', 'annapurna'],
+  ['Gosainkunda', 'langtang'],
+  ['pokahra', 'pokhara'],
+  ['evrest', 'everest'],
+])('finds the region of "%s"', (text, region) => {
   expect(parseSearchText(text).region).toBe(region);
 });
 
 test('any text up to the limit gives sane filters', () => {
-  const word = fc.oneof(fc.constantFrom(...MEANINGS_BY_PHRASE.keys()), fc.nat().map(String), fc.string({ unit: 'binary' }));
+  const word = fc.oneof(
+    fc.constantFrom(...MEANINGS_BY_PHRASE.keys()),
+    fc.nat().map(String),
+    fc.string({ unit: 'binary' }),
+  );
   const property = fc.property(fc.array(word, { maxLength: 80, size: 'max' }), (words) => {
     const { maxPricePaisa = 1, minDays = 1, maxDays = 1 } = parseSearchText(words.join(' '));
-    expect([maxPricePaisa, minDays, maxDays].every((value) => Number.isInteger(value) && value > 0)).toBe(true);
+    expect(
+      [maxPricePaisa, minDays, maxDays].every((value) => Number.isInteger(value) && value > 0),
+    ).toBe(true);
   });
   fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
-test.each(['1,', '1 k ', 'not ', 'मा', 'under '])('finishes on "%s" repeated past the limit', (unit) => {
-  expect(parseSearchText(unit.repeat(MAX_SEARCH_TEXT_LENGTH * 100)).category).toBeUndefined();
-});
+test.each(['1,', '1 k ', 'not ', 'मा', 'under '])(
+  'finishes on "%s" repeated past the limit',
+  (unit) => {
+    expect(parseSearchText(unit.repeat(MAX_SEARCH_TEXT_LENGTH * 100)).category).toBeUndefined();
+  },
+);

@@ -51,14 +51,12 @@ export function useThreadMessages(threadId: string): {
   }, [isOnScreen, isFromServer, unreadId, threadId]);
 
   const messages: ShownMessage[] = [
-    ...queuedMessages
-      .reverse()
-      .map((queued) => ({
-        ...queued,
-        isOwn: true,
-        sentAt: null,
-        status: STATUS_BY_QUEUE_STATE[queued.state],
-      })),
+    ...queuedMessages.reverse().map((queued) => ({
+      ...queued,
+      isOwn: true,
+      sentAt: null,
+      status: STATUS_BY_QUEUE_STATE[queued.state],
+    })),
     ...storedMessages.map((stored): ShownMessage => ({
       ...stored,
       isOwn: stored.senderId === userId,
