@@ -9,6 +9,11 @@ import { getUrls, PROJECT_ID } from '../../dev/stack/addresses';
 import { readStackConfig } from '../../dev/stack/environment';
 import { recordIndexUsage } from './indexUsage';
 
+async function deleteResource(url: string) {
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`DELETE ${url} failed: ${await response.text()}`);
+}
+
 /** The project that the deployed functions serve, with the dev server's stand-ins. */
 export function connectToStack() {
   const config = readStackConfig();
@@ -25,10 +30,8 @@ export function connectToStack() {
     async resetData(dataSet: DataSet) {
       await recordIndexUsage(PROJECT_ID);
       const projectPath = `emulator/v1/projects/${PROJECT_ID}`;
-      await fetch(`${urls.firestore}/${projectPath}/databases/(default)/documents`, {
-        method: 'DELETE',
-      });
-      await fetch(`${urls.auth}/${projectPath}/accounts`, { method: 'DELETE' });
+      await deleteResource(`${urls.firestore}/${projectPath}/databases/(default)/documents`);
+      await deleteResource(`${urls.auth}/${projectPath}/accounts`);
       await seedData(context, dataSet);
     },
     async readSignInCode(phone: string) {

@@ -8,7 +8,7 @@ import {
   uniqueBy,
   type Listing,
 } from '@goreto/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Handler } from '../actions/types';
 import type { Context } from '../context';
 import { createListingQueryRunner } from '../listings/createListingQueryRunner';

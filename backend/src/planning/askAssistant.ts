@@ -10,7 +10,7 @@ import {
   type Listing,
   type ParsedActionInput,
 } from '@goreto/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Handler } from '../actions/types';
 import type { Context } from '../context';
 import { readRecords } from '../database/readRecords';

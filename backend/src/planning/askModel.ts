@@ -1,5 +1,5 @@
 import { ActionError, HOUR_MS, type User } from '@goreto/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { logFailure } from '../logFailure';
 import { consumeQuota } from '../security/quotas';

@@ -5,7 +5,7 @@ import {
   parseSearchText,
   REGION_IDS,
 } from '@goreto/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Handler } from '../actions/types';
 import { askModel } from './askModel';
 import { anonymizeText } from './modelText';

@@ -13,7 +13,7 @@ import {
   type ParsedActionInput,
   type RegionId,
 } from '@goreto/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Handler } from '../actions/types';
 import type { Context } from '../context';
 import { createListingQueryRunner } from '../listings/createListingQueryRunner';

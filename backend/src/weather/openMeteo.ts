@@ -1,5 +1,5 @@
 import type { ForecastDay } from '@goreto/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { fetchJson } from '../fetchJson';
 import type { ForecastSource } from './ForecastSource';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { ErrorCode } from './errors';
 import { parseRupees } from './money/parseRupees';
 import { collapseWhitespace } from './text/normalizeText';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { MINUTE_MS } from '../dates/durations';
 import { declareType } from '../declareType';
 import { defineActions } from '../defineAction';

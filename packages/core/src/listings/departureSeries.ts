@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { addCalendarDays, countDaysBetween, toLocalDate, type NepalDate } from '../dates/nepalDate';
 import { dateField } from '../fields';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { countDaysBetween } from '../dates/nepalDate';
 import { declareType } from '../declareType';
 import { defineActions } from '../defineAction';

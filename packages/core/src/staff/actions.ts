@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Booking } from '../bookings/records';
 import type { NepalDate } from '../dates/nepalDate';
 import { declareType } from '../declareType';

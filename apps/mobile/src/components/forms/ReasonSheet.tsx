@@ -1,7 +1,7 @@
 import { createParagraphField, MAX_REASON_LENGTH } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button, type ButtonProps } from '../base/Button';
 import { Text } from '../base/Text';
 import { Sheet } from '../layout/Sheet';

@@ -5,7 +5,7 @@ import {
   NATIONALITIES,
   rupeesField,
 } from '@goreto/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const extraSchema = z
   .object({

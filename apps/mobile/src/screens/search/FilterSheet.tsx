@@ -9,7 +9,7 @@ import {
 } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 import { Button, Chip, ChipRow, Sheet } from '../../components';
 import { TextField, useActionForm } from '../../components/forms';
 import { useLanguage } from '../../i18n/language';
