@@ -43,11 +43,9 @@ async function createConfig(): Promise<StackConfig> {
   const directory = resolveFromRoot('.dev', options.empty ? 'empty' : 'sample');
   if (options.reset) await rm(directory, { recursive: true, force: true });
   await mkdir(directory, { recursive: true });
-  const {
-    GORETO_MODEL_URL: baseUrl,
-    GORETO_MODEL_NAME: modelName = 'default',
-    GORETO_MODEL_KEY: apiKey,
-  } = process.env;
+  const baseUrl = process.env.GORETO_MODEL_URL;
+  const modelName = process.env.GORETO_MODEL_NAME ?? 'default';
+  const apiKey = process.env.GORETO_MODEL_KEY;
   const realModel = baseUrl ? { baseUrl, modelName, apiKey } : undefined;
   return {
     basePort,

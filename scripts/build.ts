@@ -19,6 +19,16 @@ function assertNoDevSources(bundleName: string, sourcePaths: string[]): void {
   console.log(`Built ${bundleName} from ${sourcePaths.length} modules, none from dev/.`);
 }
 
+interface SourceMap {
+  sources: string[];
+  /** An index map nests other maps. */
+  sections?: { map: SourceMap }[];
+}
+
+function listSources({ sources, sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(({ map }) => listSources(map))];
+}
+
 /** Returns the sources that the directory's source maps list, and deletes the maps. */
 async function extractSourcePaths(directory: string): Promise<string[]> {
   const mapNames = (await readdir(directory, { recursive: true })).filter((name) =>
@@ -27,7 +37,7 @@ async function extractSourcePaths(directory: string): Promise<string[]> {
   const sourcePaths = new Set<string>();
   for (const mapName of mapNames) {
     const mapPath = path.join(directory, mapName);
-    const { sources } = JSON.parse(await readFile(mapPath, 'utf8')) as { sources: string[] };
+    const sources = listSources(JSON.parse(await readFile(mapPath, 'utf8')) as SourceMap);
     for (const source of sources) sourcePaths.add(source.replace(resolveFromRoot(), ''));
     await rm(mapPath);
   }
