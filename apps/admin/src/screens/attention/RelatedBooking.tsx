@@ -44,7 +44,7 @@ export function RelatedBooking({ id, children }: { id: string; children: ReactNo
                 </Link>
               </Fact>
               <TripFacts booking={booking} />
-              <Fact label={t('fields.paid')}>{formatRupees(booking.paidPaisa)}</Fact>
+              <Fact label={t('bookings.netPaid')}>{formatRupees(booking.paidPaisa)}</Fact>
             </FactList>
           )}
         </ResourceView>
