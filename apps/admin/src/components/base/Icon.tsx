@@ -1,40 +1,67 @@
-import codePoints from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
+import {
+  ArrowLeft,
+  CalendarDays,
+  ChevronRight,
+  CircleAlert,
+  CircleCheck,
+  CloudOff,
+  Contrast,
+  Download,
+  Gift,
+  Info,
+  LayoutGrid,
+  LogOut,
+  MessageSquareMore,
+  Plus,
+  RotateCw,
+  ScrollText,
+  Search,
+  ShieldCheck,
+  Store,
+  Ticket,
+  TriangleAlert,
+  Undo2,
+  UserMinus,
+  Wallet,
+  X,
+  ZoomIn,
+  ZoomOut,
+} from 'lucide-react';
 import type { ReactNode } from 'react';
-import './icon.css';
 
-const GLYPH_NAMES = {
-  overview: 'grid-outline',
-  verification: 'shield-checkmark-outline',
-  reviews: 'chatbox-ellipses-outline',
-  deletions: 'person-remove-outline',
-  attention: 'alert-circle-outline',
-  bookings: 'calendar-outline',
-  operators: 'storefront-outline',
-  rewards: 'gift-outline',
-  permits: 'ticket-outline',
-  audit: 'reader-outline',
-  add: 'add',
-  back: 'arrow-back',
-  close: 'close',
-  done: 'checkmark-circle-outline',
-  download: 'download-outline',
-  info: 'information-circle-outline',
-  offline: 'cloud-offline-outline',
-  open: 'chevron-forward',
-  payment: 'wallet-outline',
-  refund: 'arrow-undo-outline',
-  rotate: 'refresh',
-  search: 'search',
-  signOut: 'log-out-outline',
-  theme: 'contrast',
-  warning: 'warning-outline',
-  zoomIn: 'add-circle-outline',
-  zoomOut: 'remove-circle-outline',
-} as const;
+const ICONS = {
+  overview: LayoutGrid,
+  verification: ShieldCheck,
+  reviews: MessageSquareMore,
+  deletions: UserMinus,
+  attention: CircleAlert,
+  bookings: CalendarDays,
+  operators: Store,
+  rewards: Gift,
+  permits: Ticket,
+  audit: ScrollText,
+  add: Plus,
+  back: ArrowLeft,
+  close: X,
+  done: CircleCheck,
+  download: Download,
+  info: Info,
+  offline: CloudOff,
+  open: ChevronRight,
+  payment: Wallet,
+  refund: Undo2,
+  rotate: RotateCw,
+  search: Search,
+  signOut: LogOut,
+  theme: Contrast,
+  warning: TriangleAlert,
+  zoomIn: ZoomIn,
+  zoomOut: ZoomOut,
+};
 
-export type IconName = keyof typeof GLYPH_NAMES;
+export type IconName = keyof typeof ICONS;
 
 export function Icon({ name, size = 17 }: { name: IconName; size?: number }): ReactNode {
-  const glyph = String.fromCodePoint(codePoints[GLYPH_NAMES[name]]);
-  return <span aria-hidden className="icon" data-glyph={glyph} style={{ fontSize: size }} />;
+  const Drawing = ICONS[name];
+  return <Drawing aria-hidden size={size} className="shrink-0" />;
 }

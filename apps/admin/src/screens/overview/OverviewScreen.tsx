@@ -1,12 +1,18 @@
 import { t } from 'i18next';
+import dynamic from 'next/dynamic';
 import type { ReactNode } from 'react';
 import { Tabs } from '../../components/base/Tabs';
+import { LoadingState } from '../../components/feedback/LoadingState';
 import { ResourceView } from '../../components/feedback/ResourceView';
 import { SectionHeader } from '../../components/layout/PageHeader';
 import { useServerQuery } from '../../data/useServerQuery';
 import { useSelectedTab } from '../../navigation/urlState';
-import { Activity } from './Activity';
 import { WaitingWork } from './WaitingWork';
+
+// Keeps the chart library out of the other pages' download.
+const Activity = dynamic(() => import('./Activity').then((module) => module.Activity), {
+  loading: () => <LoadingState />,
+});
 
 const PERIODS = ['day', 'week', 'month'] as const;
 

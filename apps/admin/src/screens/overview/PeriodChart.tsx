@@ -1,100 +1,90 @@
 import { formatDate, type Overview } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
+import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
 import { Panel } from '../../components/layout/Panel';
 import { formatDateRange } from '../../i18n/formatDateRange';
 
-const SERIES_CLASSES = {
-  bookingCount: 'bg-blue',
-  takenPaisa: 'bg-green',
-  refundedPaisa: 'bg-amber',
+const SERIES_COLORS = {
+  bookingCount: 'var(--color-blue)',
+  takenPaisa: 'var(--color-green)',
+  refundedPaisa: 'var(--color-amber)',
 };
-const INTERVAL_COUNT = 4;
-const compactFormat = new Intl.NumberFormat('en', { notation: 'compact' });
-
-type Period = Overview['periods'][number];
+const AXIS_PROPS = { tick: { fill: 'var(--color-muted)' }, tickLine: false, axisLine: false };
+const TOOLTIP_STYLE = { background: 'var(--color-card)', borderColor: 'var(--color-line)' };
+const compactFormat = new Intl.NumberFormat('en', {
+  notation: 'compact',
+  maximumSignificantDigits: 3,
+});
 
 interface PeriodChartProps {
   title: string;
-  periods: Period[];
-  series: (keyof typeof SERIES_CLASSES)[];
+  periods: Overview['periods'];
+  series: (keyof typeof SERIES_COLORS)[];
   /** The value that reads as 1 on the axis. */
   axisUnit: number;
   formatValue(value: number): string;
 }
 
-/** The smallest whole step with one significant digit whose axis covers `maxValue`. */
-function calculateTickStep(maxValue: number): number {
-  const minStep = Math.max(1, maxValue / INTERVAL_COUNT);
-  const magnitude = 10 ** Math.floor(Math.log10(minStep));
-  return Math.ceil(minStep / magnitude) * magnitude;
-}
-
-function PeriodBars(props: PeriodChartProps & { period: Period; axisMax: number }): ReactNode {
-  const { period, series, formatValue, axisMax } = props;
-  const { fromDate, toDate } = period;
-  const lines = [
-    formatDateRange(fromDate, toDate),
-    ...series.map((name) => `${t(`overview.${name}`)}: ${formatValue(period[name])}`),
-  ];
+/** The chart's text equivalent, for screen readers. */
+function PeriodList({ periods, series, formatValue }: PeriodChartProps): ReactNode {
   return (
-    <div
-      role="img"
-      aria-label={lines.join(', ')}
-      tabIndex={0}
-      className="group relative flex flex-1 items-end justify-center gap-1 px-1 hover:bg-ink/5"
-    >
-      {series.map((name) => (
-        <span
-          key={name}
-          className={`w-7 rounded-t-sm ${SERIES_CLASSES[name]}`}
-          style={{ height: `${(100 * period[name]) / axisMax}%` }}
-        />
+    <ul className="sr-only">
+      {periods.map((period) => (
+        <li key={period.fromDate}>
+          {formatDateRange(period.fromDate, period.toDate)}
+          {series.map((name) => `, ${t(`overview.${name}`)}: ${formatValue(period[name])}`)}
+        </li>
       ))}
-      <span className="absolute top-full pt-1.5 text-center text-xs text-muted">
-        {formatDate(fromDate).replace(/ \d{4}$/, '')}
-      </span>
-      <span className="pointer-events-none absolute right-0 bottom-full z-10 hidden rounded bg-ink px-3 py-2 text-xs whitespace-pre text-card group-hover:block group-focus:block">
-        {lines.join('\n')}
-      </span>
-    </div>
+    </ul>
   );
 }
 
 export function PeriodChart(props: PeriodChartProps): ReactNode {
-  const { title, periods, series, axisUnit } = props;
-  const values = periods.flatMap((period) => series.map((name) => period[name]));
-  const step = calculateTickStep(Math.max(...values) / axisUnit);
-  const ticks = Array.from({ length: INTERVAL_COUNT + 1 }, (_, index) => index * step);
+  const { title, periods, series, axisUnit, formatValue } = props;
   return (
     <Panel isCard title={title}>
-      <div aria-hidden className="flex justify-end gap-4 text-xs text-muted md:-mt-5.5">
+      <BarChart
+        responsive
+        title={title}
+        data={periods}
+        height={210}
+        width="100%"
+        className="text-xs"
+      >
+        <CartesianGrid vertical={false} stroke="var(--color-line)" />
+        <XAxis
+          {...AXIS_PROPS}
+          dataKey="fromDate"
+          tickFormatter={(date) => formatDate(date).replace(/ \d{4}$/, '')}
+        />
+        <YAxis
+          {...AXIS_PROPS}
+          width={48}
+          allowDecimals={false}
+          tickFormatter={(value) => compactFormat.format(value / axisUnit)}
+        />
+        <Tooltip
+          contentStyle={TOOLTIP_STYLE}
+          cursor={{ fill: 'var(--color-fill)' }}
+          formatter={(value) => formatValue(Number(value))}
+          labelFormatter={(_label, [bar]) =>
+            bar && formatDateRange(bar.payload.fromDate, bar.payload.toDate)
+          }
+        />
+        <Legend align="right" verticalAlign="top" height={28} iconSize={10} itemSorter={null} />
         {series.map((name) => (
-          <span key={name} className="flex items-center gap-1.5">
-            <span className={`size-2.5 rounded-xs ${SERIES_CLASSES[name]}`} />
-            {t(`overview.${name}`)}
-          </span>
-        ))}
-      </div>
-      <div className="relative mt-3 mb-5 ml-11 flex min-h-38 grow">
-        <div aria-hidden className="absolute inset-0 flex flex-col-reverse justify-between">
-          {ticks.map((tick) => (
-            <span key={tick} className="relative border-t">
-              <span className="absolute -top-2 right-full pr-2 text-xs text-muted">
-                {compactFormat.format(tick)}
-              </span>
-            </span>
-          ))}
-        </div>
-        {periods.map((period) => (
-          <PeriodBars
-            key={period.fromDate}
-            {...props}
-            period={period}
-            axisMax={step * INTERVAL_COUNT * axisUnit}
+          <Bar
+            key={name}
+            dataKey={name}
+            name={t(`overview.${name}`)}
+            fill={SERIES_COLORS[name]}
+            maxBarSize={28}
+            isAnimationActive={false}
           />
         ))}
-      </div>
+      </BarChart>
+      <PeriodList {...props} />
     </Panel>
   );
 }
