@@ -3,11 +3,12 @@ import { requireService, type Context } from '../context';
 import { readRecords } from '../database/readRecords';
 import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { logFailure } from '../logFailure';
+import { applyWalletTimeout } from './applyWalletTimeout';
 import type { LookupResult } from './PaymentProvider';
 import { settleCompletedPayment, settleFailedPayment } from './settlePayment';
 
 const STAFF_ALERT_AGE_MS = DAY_MS;
-/** Longer than a function's timeout, so `start` cannot still be running. */
+/** An attempt that the wallet has not accepted by this age is closed as failed. */
 const UNSTARTED_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Null when the wallet gave no answer. */
@@ -18,7 +19,9 @@ async function queryWallet(context: Context, payment: Payment): Promise<LookupRe
     return context.clock.now() - createdAt > UNSTARTED_TIMEOUT_MS ? { state: 'failed' } : null;
   }
   try {
-    return await requireService(context, 'wallet').lookup({ providerRef, amountPaisa });
+    return await applyWalletTimeout(
+      requireService(context, 'wallet').lookup({ providerRef, amountPaisa }),
+    );
   } catch (error) {
     logFailure('wallet.lookup', error, { paymentId: payment.id });
     return null;
@@ -61,6 +64,8 @@ export async function lookUpPayment(context: Context, knownPayment: Payment): Pr
       ]);
       if (!stored || !booking) throw new Error(`Payment ${reference.id} or its booking is missing`);
       if (stored.state !== 'initiated') return stored;
+      // A link was issued after `knownPayment` was read, so `result` says nothing about it.
+      if (stored.providerRef !== knownPayment.providerRef) return stored;
 
       const payment = applyLookupResult(stored, result, context.clock.now());
       if (payment.state === 'completed') {

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@goreto/core';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { createTestBackend } from '../../../test/support/createTestBackend';
+import { lookUpPayment } from './lookUpPayment';
 import { calculateNextPart } from './walletLimits';
 
 /** A booking for two on a two-seat departure, with a payment open in the wallet. */
@@ -52,6 +53,27 @@ test('the redirect and the sweep together make one transition, invoice and notic
   expect(await backend.listRecords('notices', { key: 'traveller.deposit_covered' })).toHaveLength(
     1,
   );
+});
+
+test('a sweep that read an attempt before its link was issued does not fail it', async () => {
+  const backend = createTestBackend();
+  const booking = await backend.createBooking();
+  backend.wallet.setBehaviour({ paymentMode: 'outage' });
+  await expect(backend.startPayment(booking)).rejects.toThrow('wallet_unavailable');
+  const [stalePayment] = await backend.listRecords('payments');
+  backend.wallet.setBehaviour({ paymentMode: 'complete' });
+  backend.advanceTime(6 * MINUTE_MS);
+  const payment = await backend.startPayment(booking);
+  await lookUpPayment(backend.context, stalePayment);
+  expect((await backend.finishPayment(payment)).status).toBe('deposit_paid');
+});
+
+test('a lookup that never answers does not stop the later sweeps', async () => {
+  const { backend } = await setUp('confirmed');
+  const unpaidBooking = await backend.createBooking();
+  vi.spyOn(backend.wallet, 'lookup').mockReturnValue(new Promise(() => {}));
+  await backend.runSweepsAt(unpaidBooking.holdExpiresAt);
+  expect((await backend.getRecord('bookings', unpaidBooking.id)).status).toBe('expired');
 });
 
 test('a payment of the wrong amount is refunded and not credited', async () => {

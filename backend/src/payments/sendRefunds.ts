@@ -6,6 +6,7 @@ import { requireRecord } from '../database/readRecords';
 import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { sweepQuery } from '../database/sweepQuery';
 import { logFailure } from '../logFailure';
+import { applyWalletTimeout } from './applyWalletTimeout';
 
 const MAX_ATTEMPTS = 6;
 /** Longer than any function's timeout, so two attempts at one refund never overlap. */
@@ -35,11 +36,11 @@ async function refundAtWallet(context: Context, refund: Refund): Promise<RefundS
     context.collections.payments.doc(refund.paymentId),
   );
   const payment = { providerRef: providerRef ?? '', amountPaisa };
-  const result = await wallet.lookup(payment);
+  const result = await applyWalletTimeout(wallet.lookup(payment));
   if (result.state !== 'completed') return 'pending';
   if (result.refundedPaisa >= refund.amountPaisa) return 'done';
   if (result.refundedPaisa > 0) return 'needs_person';
-  const { state } = await wallet.refund(payment, refund.amountPaisa);
+  const { state } = await applyWalletTimeout(wallet.refund(payment, refund.amountPaisa));
   return state === 'done' ? 'done' : 'needs_person';
 }
 

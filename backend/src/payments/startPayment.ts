@@ -5,6 +5,7 @@ import { requireService, type Context } from '../context';
 import { requireRecord } from '../database/readRecords';
 import { runQueuedTransaction } from '../database/runQueuedTransaction';
 import { logFailure } from '../logFailure';
+import { applyWalletTimeout } from './applyWalletTimeout';
 import { lookUpPayment } from './lookUpPayment';
 import { calculateNextPart } from './walletLimits';
 import { getWalletUrl } from './walletUrls';
@@ -53,9 +54,10 @@ function openAttempt(context: Context, bookingId: string, travellerId: string): 
 async function registerAttempt(context: Context, payment: Payment): Promise<void> {
   const { id, bookingId, kind, amountPaisa } = payment;
   const returnUrl = getWalletUrl(context.settings, 'return', id);
-  const started = await requireService(context, 'wallet')
-    .start(bookingId, kind, amountPaisa, { id, returnUrl })
-    .catch((error: unknown) => logFailure('wallet.start', error, { paymentId: id }));
+  const wallet = requireService(context, 'wallet');
+  const started = await applyWalletTimeout(
+    wallet.start(bookingId, kind, amountPaisa, { id, returnUrl }),
+  ).catch((error: unknown) => logFailure('wallet.start', error, { paymentId: id }));
   if (!started || started.state === 'failed') throw new ActionError('wallet_unavailable');
 
   const reference = context.collections.payments.doc(id);
