@@ -36,6 +36,14 @@ describe('a sign-in code', () => {
     await expect(verifyCode(backend, code)).rejects.toThrow('code_attempts_exhausted');
   });
 
+  test('is sent in Nepali as a single SMS', async () => {
+    const backend = createTestBackend();
+    await backend.callAction(null, 'account.sendCode', { phone, language: 'ne' });
+    const [{ text }] = backend.sms.listEntries(phone);
+    expect(text).toMatch(/^\d{6} तपाईंको/);
+    expect(text.length).toBeLessThanOrEqual(70);
+  });
+
   test('is stored as a hash', async () => {
     const backend = createTestBackend();
     const code = await sendCode(backend);
@@ -73,6 +81,14 @@ describe('createUser', () => {
   test('sets the traveller claim', async () => {
     const { backend, uid, createUser } = await setUp();
     await createUser({ name: 'Nima', role: 'admin' });
+    expect((await backend.context.auth.getUser(uid)).customClaims).toEqual({ role: 'traveller' });
+  });
+
+  test('does not restore the claim of an admin who is being demoted', async () => {
+    const { backend, uid, createUser } = await setUp();
+    await createUser({ name: 'Nima' });
+    await backend.context.collections.users.doc(uid).update({ role: 'admin' });
+    await createUser({ name: 'Nima' });
     expect((await backend.context.auth.getUser(uid)).customClaims).toEqual({ role: 'traveller' });
   });
 

@@ -17,7 +17,7 @@ async function findReferrerId(
   return owner.userId;
 }
 
-/** Idempotent: a repeated call returns the existing record and sets the role claim again. */
+/** Idempotent: a repeated call returns the existing record and sets a missing role claim. */
 export const createUser: Handler<'account.createUser'> = async (context, input, caller) => {
   const { auth, collections } = context;
   const account = await auth.getUser(caller.id);
@@ -43,6 +43,7 @@ export const createUser: Handler<'account.createUser'> = async (context, input, 
     return newUser;
   });
 
-  await auth.setCustomUserClaims(user.id, { role: user.role });
+  // Overwriting a claim would let an admin undo a demotion whose record is not yet written.
+  if (!account.customClaims?.role) await auth.setCustomUserClaims(user.id, { role: user.role });
   return user;
 };

@@ -8,6 +8,8 @@ import {
 import type { Handler } from '../actions/types';
 import { requireService, type Context } from '../context';
 import { logFailure } from '../logFailure';
+import { translate } from '../notices/translate';
+import { getNetworkPrefix } from '../security/getNetworkPrefix';
 import { areHashesEqual, computeKeyedHash, generateCode } from '../security/hashes';
 import { consumeQuota } from '../security/quotas';
 import { findOrCreatePhoneAccount } from './findOrCreatePhoneAccount';
@@ -25,9 +27,13 @@ function hashCode(context: Context, phone: string, code: string): string {
   return computeKeyedHash(context.settings, 'signInCode', phone, code);
 }
 
-export const sendCode: Handler<'account.sendCode'> = async (context, { phone }, caller) => {
+export const sendCode: Handler<'account.sendCode'> = async (
+  context,
+  { phone, language },
+  caller,
+) => {
   const sms = requireService(context, 'sms');
-  await consumeQuota(context, SENDS_PER_ADDRESS, caller.ipAddress);
+  await consumeQuota(context, SENDS_PER_ADDRESS, getNetworkPrefix(caller.ipAddress));
   await consumeQuota(context, SENDS_PER_PHONE, phone);
 
   const code = generateCode(SIGN_IN_CODE_LENGTH, '0123456789');
@@ -40,10 +46,7 @@ export const sendCode: Handler<'account.sendCode'> = async (context, { phone }, 
   });
   const minutes = SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS;
   try {
-    await sms.send(
-      phone,
-      `${code} is your Goreto code. It lasts ${minutes} minutes. Never share it.`,
-    );
+    await sms.send(phone, translate(language ?? 'en', 'sms.signInCode', { code, minutes }));
   } catch (error) {
     logFailure('sms.send', error);
     throw new ActionError('sms_failed', { field: 'phone' });

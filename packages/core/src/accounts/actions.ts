@@ -40,7 +40,7 @@ export const profileSchema = z.object({
 export const accountActions = defineActions({
   'account.sendCode': {
     access: 'public',
-    input: z.object({ phone: phoneField }),
+    input: z.object({ phone: phoneField, language: languageField.nullish() }),
     output: declareType<{ phone: string }>(),
   },
   'account.verifyCode': {

@@ -6,6 +6,7 @@ import { Button, Card, Row, Text } from '../../components';
 import { FormError, TextField, useActionForm } from '../../components/forms';
 import { callAction, getClient } from '../../data/client';
 import { useTask } from '../../data/useTask';
+import { useLanguage } from '../../i18n/language';
 import { showToast } from '../../stores/toast';
 
 export function CodeForm({ phone, onBack }: { phone: string; onBack(): void }): ReactNode {
@@ -17,8 +18,9 @@ export function CodeForm({ phone, onBack }: { phone: string; onBack(): void }): 
       await (await getClient()).accounts.signInWithToken(customToken);
     },
   });
+  const language = useLanguage();
   const resendTask = useTask(async () => {
-    await callAction('account.sendCode', { phone });
+    await callAction('account.sendCode', { phone, language });
     reset();
     showToast(t('account.codeResent'));
   });

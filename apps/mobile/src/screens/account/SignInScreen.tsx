@@ -5,6 +5,7 @@ import { Button, Column, Icon, Row, Text } from '../../components';
 import { FormError, PhoneField, useActionForm } from '../../components/forms';
 import { callAction, getClient } from '../../data/client';
 import { useTask } from '../../data/useTask';
+import { useLanguage } from '../../i18n/language';
 import { getServices } from '../../services';
 import { CodeForm } from './CodeForm';
 import { WelcomeLayout } from './WelcomeLayout';
@@ -16,11 +17,13 @@ async function signInWithGoogle(): Promise<void> {
 
 export function SignInScreen(): ReactNode {
   const [codePhone, setCodePhone] = useState<string | null>(null);
+  const language = useLanguage();
   const googleTask = useTask(signInWithGoogle);
   const { control, submit, isSubmitting } = useActionForm({
     schema: ACTIONS['account.sendCode'].input,
     defaultValues: { phone: '' },
-    onSubmit: async (values) => setCodePhone((await callAction('account.sendCode', values)).phone),
+    onSubmit: async (values) =>
+      setCodePhone((await callAction('account.sendCode', { ...values, language })).phone),
   });
 
   if (codePhone) {

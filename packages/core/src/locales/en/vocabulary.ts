@@ -84,6 +84,9 @@ export const vocabulary = {
     paidOutPaisa: 'Paid out',
     owedPaisa: 'Owed',
   },
+  sms: {
+    signInCode: '{{code}} is your Goreto code. It lasts {{minutes}} minutes. Never share it.',
+  },
   planDay: {
     arrive: 'Travel to {{town}} and settle in.',
     depart: 'Travel home from {{town}}.',

@@ -84,6 +84,8 @@ export const vocabulary = {
     paidOutPaisa: 'निकासा भएको',
     owedPaisa: 'पाउनुपर्ने',
   },
+  // One SMS holds 70 Devanagari characters.
+  sms: { signInCode: '{{code}} तपाईंको गोरेटो कोड हो। {{minutes}} मिनेट चल्छ। कसैलाई नदिनुहोस्।' },
   planDay: {
     arrive: '{{town}} पुगेर बास बस्ने।',
     depart: '{{town}} बाट घर फर्कने।',
