@@ -130,6 +130,11 @@ service cloud.firestore {
       return isUser(id.split('_')[0]);
     }
 
+    // An erased user's token stays valid for up to an hour.
+    function hasUserRecord() {
+      return exists(/databases/$(database)/documents/users/$(request.auth.uid));
+    }
+
     function isValidWishlistItem(itemId, item) {
       return hasExactly(item, ['userId', 'listingId', 'addedAt'])
         && isUser(item.userId)
@@ -140,7 +145,8 @@ service cloud.firestore {
 
     match /wishlistItems/{itemId} {
       allow read: if isUser(resource.data.userId);
-      allow create, update: if isValidWishlistItem(itemId, request.resource.data);
+      allow create, update: if isValidWishlistItem(itemId, request.resource.data)
+        && hasUserRecord();
       allow delete: if ownsId(itemId);
     }
 
@@ -160,7 +166,9 @@ service cloud.firestore {
 
     match /tripPlans/{planId} {
       allow read: if isUser(resource.data.userId);
-      allow create, update: if ownsId(planId) && isValidPlan(planId, request.resource.data);
+      allow create, update: if ownsId(planId)
+        && isValidPlan(planId, request.resource.data)
+        && hasUserRecord();
       allow delete: if ownsId(planId);
     }
 

@@ -10,6 +10,7 @@ const OWNED = {
 };
 
 const OWNER_WRITES = {
+  requires: { 'users/traveller': {} },
   read: ['traveller'],
   create: ['traveller'],
   update: ['traveller'],

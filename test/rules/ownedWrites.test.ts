@@ -4,6 +4,7 @@ import { MESSAGE, THREAD, TRIP_PLAN } from './accessTable';
 import { createRulesEnvironment, isAllowed } from './environment';
 
 const { databases, seedDocument } = await createRulesEnvironment();
+await seedDocument('users/traveller', {});
 
 describe('a message', () => {
   async function canSend(changes, threadChanges) {
@@ -59,4 +60,12 @@ test("a notice's owner can change nothing but the read mark", async () => {
       updateDoc(doc(databases.traveller, 'notices/notice'), { isRead: true, link: 'other' }),
     ),
   ).toBe(false);
+});
+
+test.each([
+  ['tripPlans', { ...TRIP_PLAN, id: 'otherTraveller_trek' }],
+  ['wishlistItems', { listingId: 'trek', addedAt: 0 }],
+])("an erased user's token cannot write to %s", async (collectionName, data) => {
+  const reference = doc(databases.otherTraveller, collectionName, 'otherTraveller_trek');
+  expect(await isAllowed(setDoc(reference, { ...data, userId: 'otherTraveller' }))).toBe(false);
 });

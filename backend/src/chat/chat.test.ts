@@ -69,3 +69,12 @@ test('an operator cannot message their own listing', async () => {
     'own_listing',
   );
 });
+
+test('a message that outlives its erased thread is deleted', async () => {
+  const { backend, threadId, sendMessage } = await setUp();
+  const { db, collections } = backend.context;
+  await db.recursiveDelete(collections.messages);
+  await collections.threads.doc(threadId).delete();
+  await sendMessage();
+  expect(await backend.listRecords('messages')).toEqual([]);
+});

@@ -34,7 +34,12 @@ export async function handleNewMessage(
   const { id: messageId, threadId, senderId } = message;
   await deleteRepeats(context, message);
   const thread = await updateThreadSummary(context, threadId);
-  if (!thread || !(await claimPush(context, messageId))) return;
+  if (!thread) {
+    // It arrived while an erasure was deleting the thread, and nothing else would find it.
+    await context.collections.messages.doc(messageId).delete();
+    return;
+  }
+  if (!(await claimPush(context, messageId))) return;
 
   const recipient = (
     await context.collections.users.doc(getOtherPartyId(thread, senderId)).get()

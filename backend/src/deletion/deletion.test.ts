@@ -126,3 +126,37 @@ test('on day 28 a live booking ends on the normal terms', async () => {
     travellerName: '',
   });
 });
+
+test('an admin cannot finish early while a reported problem is open', async () => {
+  const { backend, booking } = await setUpHistory();
+  await requestAndWait(backend, booking.travellerId, 0);
+  const adminId = await backend.createAccount({ role: 'admin' });
+  await expect(
+    backend.callAction(adminId, 'staff.completeDeletion', { userId: booking.travellerId }),
+  ).rejects.toThrow('deletion_blocked');
+});
+
+test('an erasure resumes after the Auth account has been deleted', async () => {
+  const backend = createTestBackend();
+  const userId = await backend.createAccount();
+  await backend.context.auth.deleteUser(userId);
+  await requestAndWait(backend, userId);
+  expect((await backend.getRecord('deletionRequests', userId)).state).toBe('done');
+});
+
+test("an erased traveller's started trip that used a voucher can still be refunded", async () => {
+  const backend = createTestBackend();
+  const booking = await backend.createBooking({ status: 'fully_paid' });
+  const { id: bookingId, travellerId: userId } = booking;
+  const { bookings, vouchers } = backend.context.collections;
+  await vouchers.doc('voucher').set({ id: 'voucher', userId, bookingId });
+  await bookings.doc(bookingId).update({ voucherId: 'voucher' });
+  await backend.callAction(userId, 'account.requestDeletion', {});
+  await backend.runSweepsAt(booking.startAt);
+  expect(
+    await backend.callAction(booking.operatorId, 'bookings.cancelAsOperator', {
+      bookingId,
+      reason: 'Landslide',
+    }),
+  ).toMatchObject({ status: 'cancelled', refundedPaisa: 10_000_000 });
+});

@@ -1,5 +1,6 @@
 import { isEventAllowed } from '@goreto/core';
 import { FieldPath, type DocumentData } from 'firebase-admin/firestore';
+import { isMissingAccountError } from '../accounts/isMissingAccountError';
 import { cancelBookings, queryLiveBookings } from '../bookings/cancelBooking';
 import { changeBooking } from '../bookings/changeBooking';
 import { queryMessages } from '../chat/threadQueries';
@@ -20,6 +21,15 @@ function beginErasure(context: Context, userId: string): Promise<boolean> {
     transaction.update(reference, { state: 'erasing', nextCheckAt: context.clock.now() });
     return true;
   });
+}
+
+/** Avoids `deleteUsers`, which allows one call a second and does not reject when a deletion fails. */
+async function deleteAuthAccount({ auth }: Context, userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    if (!isMissingAccountError(error)) throw error;
+  }
 }
 
 async function endLiveBookings(context: Context, userId: string): Promise<void> {
@@ -74,7 +84,7 @@ async function applyRule(
 export async function eraseUser(context: Context, userId: string): Promise<boolean> {
   const { deletionRequests, operators, users } = context.collections;
   if (!(await beginErasure(context, userId))) return false;
-  await context.auth.deleteUsers([userId]);
+  await deleteAuthAccount(context, userId);
   // Without these two records, no booking can be made by or with the user from here on.
   await Promise.all([users.doc(userId).delete(), operators.doc(userId).delete()]);
   await endLiveBookings(context, userId);

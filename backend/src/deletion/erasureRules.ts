@@ -36,7 +36,8 @@ export const ERASURE_RULES: { [Name in CollectionName]: Declaration<RecordOf<Nam
   bookings: [
     {
       field: 'travellerId',
-      changes: { travellerName: '', contactPhone: '', guests: [], reason: null },
+      // The voucher is deleted, so a later cancellation must not try to return it.
+      changes: { travellerName: '', contactPhone: '', guests: [], reason: null, voucherId: null },
     },
     {
       field: 'operatorId',
