@@ -9,8 +9,10 @@ import { calculateStatement } from './getStatement';
 export const recordPayout: Handler<'staff.recordPayout'> = (
   context,
   { operatorId, amount: amountPaisa, transferReference },
+  admin,
 ) =>
   runQueuedTransaction(context, `payouts/${operatorId}`, async (transaction) => {
+    if (operatorId === admin.id) throw new ActionError('forbidden');
     const reference = context.collections.payouts.doc(
       deriveId(operatorId, transferReference.toUpperCase()),
     );

@@ -54,13 +54,20 @@ function requireSubmission({ submission }: Operator, submissionId: string): Busi
   return submission.details;
 }
 
-export const approveSubmission: Handler<'staff.approveSubmission'> = (context, input) =>
-  applyDecision(context, input.operatorId, (operator) => ({
+export const approveSubmission: Handler<'staff.approveSubmission'> = async (
+  context,
+  input,
+  admin,
+) => {
+  // An operator can be made an admin after applying.
+  if (input.operatorId === admin.id) throw new ActionError('forbidden');
+  await applyDecision(context, input.operatorId, (operator) => ({
     ...requireSubmission(operator, input.submissionId),
     kycStatus: 'verified',
     rejectReason: null,
     isSyncPending: true,
   }));
+};
 
 export const rejectSubmission: Handler<'staff.rejectSubmission'> = (context, input) =>
   applyDecision(context, input.operatorId, (operator) => {

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { describe, expect, test } from 'vitest';
 import { createTestBackend } from '../../../test/support/createTestBackend';
+import { setRole } from '../accounts/setRole';
 
 async function setUp() {
   const backend = createTestBackend();
@@ -35,6 +36,21 @@ test('the second of two decisions is told that it is settled', async () => {
   await decide('staff.approveSubmission', applicant);
   await expect(decide('staff.rejectSubmission', applicant)).rejects.toThrow('already_settled');
 });
+
+test.each(['staff.approveSubmission', 'staff.recordPayout'])(
+  "%s refuses an admin's own business",
+  async (action) => {
+    const { backend, applicant } = await setUp();
+    await setRole(backend.context, applicant.id, 'admin');
+    const input = {
+      operatorId: applicant.id,
+      submissionId: applicant.submission.id,
+      amount: '100',
+      transferReference: 'T-1',
+    };
+    await expect(backend.callAction(applicant.id, action, input)).rejects.toThrow('forbidden');
+  },
+);
 
 test('a decision is logged with ids only', async () => {
   const { backend, adminId, applicant, decide } = await setUp();
