@@ -145,6 +145,25 @@ describe('departures', () => {
     ).rejects.toThrow(code);
   });
 
+  test('the 201st series in a day is refused', async () => {
+    const { backend, listing, callAsOwner } = await setUp();
+    await callAsOwner('catalogue.addDepartures', { ...series, repeat: 'once' });
+    const [quota] = await backend.context.collections.quotas.listDocuments();
+    await quota.update({ usedAt: Array(200).fill(backend.context.clock.now()) });
+    await expect(callAsOwner('catalogue.addDepartures', series)).rejects.toThrow('rate_limited');
+  });
+
+  test('a date cannot be added again while its cancellation is unfinished', async () => {
+    const { backend, listing, callAsOwner } = await setUp();
+    const { id, startDate } = await backend.createDeparture({ listing });
+    await backend.context.collections.departures
+      .doc(id)
+      .update({ status: 'cancelled', isRefundPending: true });
+    await expect(
+      callAsOwner('catalogue.addDepartures', { ...series, repeat: 'once', fromDate: startDate }),
+    ).rejects.toThrow('departure_exists');
+  });
+
   test('the sweep finishes an interrupted cancellation', async () => {
     const { backend, booking, departureId } = await setUpBooked();
     await backend.context.collections.departures
