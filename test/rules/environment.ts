@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 import { afterAll } from 'vitest';
+import { recordIndexUsage } from '../support/indexUsage';
 
 /** Each caller's user id, with its role claim. */
 const ROLES_BY_CALLER = {
@@ -19,7 +20,10 @@ export async function createRulesEnvironment() {
     projectId: `demo-${randomUUID().slice(-12)}`,
     firestore: { rules: readFileSync('firestore.rules', 'utf8') },
   });
-  afterAll(() => environment.cleanup());
+  afterAll(async () => {
+    await recordIndexUsage(environment.projectId);
+    await environment.cleanup();
+  });
 
   const databases = { signedOut: environment.unauthenticatedContext().firestore() };
   for (const [userId, role] of Object.entries(ROLES_BY_CALLER)) {
