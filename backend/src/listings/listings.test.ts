@@ -146,7 +146,7 @@ describe('departures', () => {
   });
 
   test('the 201st series in a day is refused', async () => {
-    const { backend, listing, callAsOwner } = await setUp();
+    const { backend, callAsOwner } = await setUp();
     await callAsOwner('catalogue.addDepartures', { ...series, repeat: 'once' });
     const [quota] = await backend.context.collections.quotas.listDocuments();
     await quota.update({ usedAt: Array(200).fill(backend.context.clock.now()) });

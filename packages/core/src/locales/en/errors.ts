@@ -39,7 +39,7 @@ export const errors = {
   not_enough_points: 'You don’t have enough points for this reward.',
   too_many_redemptions: 'You can redeem up to {{limit}} rewards a year.',
   deletion_blocked:
-    'This user has a live booking or is owed money, so the request can’t be completed early.',
+    'This user has a live booking or is owed money, or a problem they reported is open, so the request can’t be completed early.',
   pan_invalid: 'A PAN has 9 digits. Leave it empty if you have none.',
   document_required: 'Add a photo of this document.',
   submission_changed:
