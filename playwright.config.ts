@@ -17,6 +17,7 @@ export default defineConfig({
     launchOptions: getChromiumOptions(),
   },
   projects: [
+    { name: 'record', testDir: 'test/storedData' },
     { name: 'journeys', testDir: 'test/journeys' },
     { ...STAFF_PROJECT, name: 'staff', testIgnore: 'screens.spec.ts' },
     { ...STAFF_PROJECT, name: 'screens-staff', testMatch: 'screens.spec.ts' },
