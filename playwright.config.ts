@@ -2,8 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './test/support/chromium';
 
 const STAFF_PROJECT = { testDir: 'test/staff', use: { viewport: { width: 1440, height: 900 } } };
+const TOUR_PROJECT = { testDir: 'test/screens', timeout: 240_000 };
+const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 
-export default defineConfig({
+export default defineConfig<{ fontScale: number }>({
   outputDir: '.dev/test-results',
   // Journeys share one database and one clock.
   workers: 1,
@@ -20,11 +22,9 @@ export default defineConfig({
     { name: 'journeys', testDir: 'test/journeys' },
     { ...STAFF_PROJECT, name: 'staff', testIgnore: 'screens.spec.ts' },
     { ...STAFF_PROJECT, name: 'screens-staff', testMatch: 'screens.spec.ts' },
-    { name: 'screens-390', testDir: 'test/screens', use: { deviceScaleFactor: 2 } },
-    {
-      name: 'screens-360',
-      testDir: 'test/screens',
-      use: { viewport: { width: 360, height: 640 } },
-    },
+    { ...TOUR_PROJECT, name: 'screens-390', use: { deviceScaleFactor: 2 } },
+    { ...TOUR_PROJECT, name: 'screens-360', use: SMALL_PHONE },
+    { ...TOUR_PROJECT, name: 'screens-nepali', use: { ...SMALL_PHONE, locale: 'ne-NP' } },
+    { ...TOUR_PROJECT, name: 'screens-large-text', use: { ...SMALL_PHONE, fontScale: 2 } },
   ],
 });

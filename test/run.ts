@@ -30,6 +30,14 @@ const SUITES = {
     ),
 };
 
+/** One pass of the screen tour, for its accessibility checks, shares the journeys' export. */
+async function runAllSuites(config) {
+  await SUITES.server(config, []);
+  await SUITES.app(config, []);
+  await SUITES.journeys(config, ['--project=screens-360']);
+  await SUITES.staff(config, []);
+}
+
 await runWithCleanup(async () => {
   const [suiteName, ...args] = process.argv.slice(2);
   if (suiteName && !(suiteName in SUITES)) {
@@ -38,8 +46,6 @@ await runWithCleanup(async () => {
     );
   }
   const { config } = await startTemporaryStack('test');
-  for (const name of suiteName ? [suiteName] : ['server', 'app', 'journeys', 'staff']) {
-    await SUITES[name](config, args);
-  }
+  await (suiteName ? SUITES[suiteName](config, args) : runAllSuites(config));
   await assertIndexesDeclared({ allowsEmptyReport: Boolean(suiteName) });
 });

@@ -2,9 +2,15 @@ import { addCalendarDays, toNepalDate } from '@goreto/core';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import { test as baseTest } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { emulateFontScale } from './emulateFontScale';
 
-/** The same tour runs in each project's language, with `texts` as its catalogue. */
+/** The same tour runs in each project's language and text size. */
 const test = baseTest.extend({
+  fontScale: [1, { option: true }],
+  app: async ({ app, fontScale }, provide) => {
+    if (fontScale !== 1) await emulateFontScale(app.page, fontScale);
+    await provide(app);
+  },
   texts: ({ locale }, provide) =>
     provide(
       requireTypeScript(`../../apps/mobile/src/locales/${locale.slice(0, 2)}`, import.meta.url)

@@ -1,5 +1,7 @@
 import { resolveFromRoot } from '../../scripts/paths';
+import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { findLayoutProblems } from './findLayoutProblems';
 
 const QUIET_PERIOD_MS = 400;
 
@@ -21,7 +23,10 @@ function areAssetsLoaded() {
   return document.fonts.status === 'loaded' && images.every((image) => image.complete);
 }
 
-/** Saves a picture of the settled screen, after scrolling `anchorText` to the top if given. */
+/**
+ * Saves a screenshot of the settled screen, after scrolling `anchorText` to the top if given, and
+ * checks its accessibility. The assertions are soft, so that one run lists every finding.
+ */
 export async function captureScreen(app, name, anchorText) {
   const { page } = app;
   await page.getByRole('button').first().waitFor();
@@ -38,4 +43,6 @@ export async function captureScreen(app, name, anchorText) {
     path: resolveFromRoot('.dev', test.info().project.name, `${name}.png`),
     animations: 'disabled',
   });
+  await expect.soft(expectAccessible(page), `axe findings on ${name}`).resolves.toBeUndefined();
+  expect.soft(await page.evaluate(findLayoutProblems), `layout of ${name}`).toEqual([]);
 }
