@@ -8,7 +8,7 @@ export const colors = {
   primaryTint: '#E7F6EC',
   primaryPale: '#F3FBF5',
   forest: '#004E38',
-  onForest: '#CFE9D8',
+  onForest: '#E3F4E8',
   heading: '#111827',
   body: '#374151',
   secondary: '#5F6673',
@@ -18,6 +18,8 @@ export const colors = {
   fill: '#F3F4F6',
   border: '#E6E8EC',
   inputBorder: '#C9CED6',
+  /** 3:1 on `surface`, since nothing else shows where an empty text box is. */
+  textBoxBorder: '#8B929E',
   divider: '#EEF0F3',
   danger: '#B91C1C',
   warning: '#B23A0A',
@@ -45,7 +47,7 @@ export type Tone = keyof typeof tones;
 export const ridgePalettes = {
   mist: ['#E8F2F8', '#D5E6F2', '#C5DCEC'],
   meadow: ['#C5DCEC', '#9CCFAA', '#4FA565'],
-  forest: ['#0A5C43', '#12694B', '#1B7753'],
+  forest: ['#085941', '#0F6448', '#166F4F'],
 } as const;
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
@@ -66,6 +68,7 @@ export const sizes = { touchTarget: 44, control: 52 } as const;
 export const shadows = {
   card: '0 4px 12px rgba(26, 26, 26, 0.07)',
   bar: '0 6px 16px rgba(26, 26, 26, 0.14)',
+  focusRing: '0 0 0 3px rgba(27, 125, 44, 0.2)',
   raised: '0 8px 10px rgba(22, 122, 56, 0.28)',
 } as const;
 
@@ -82,3 +85,10 @@ export const typography = {
   pill: { fontSize: 11, lineHeight: 16, fontWeight: '800' },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof typography;
+
+/** Large type grows less than body text, as in both platforms' own text styles. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.25,
+  title: 1.5,
+  section: 1.75,
+};

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { t } from 'i18next';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CountBadge, Icon, Text, Touchable } from '../components';
+import { CountBadge, formatLabelWithCount, Icon, Text, Touchable } from '../components';
 import { useLanguage } from '../i18n/language';
 import { useBadgeCounts } from '../stores/badgeCounts';
 import { colors, radii, shadows, spacing } from '../theme';
@@ -11,6 +11,8 @@ import { TABS, type TabName } from './tabs';
 
 /** The operator's Add button is raised over a gap that follows this tab. */
 const TAB_BEFORE_ADD_BUTTON: TabName = 'MyListings';
+/** Five labels share the width of a 360-point screen. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface TabButtonProps {
   name: TabName;
@@ -26,13 +28,18 @@ function TabButton({ name, isActive, onPress }: TabButtonProps): ReactNode {
   return (
     <Touchable
       role="tab"
-      aria-label={t('navigation.labelWithCount', { label, count })}
+      aria-label={formatLabelWithCount(label, count)}
       aria-selected={isActive}
       onPress={onPress}
       style={styles.tab}
     >
       <Icon name={isActive ? activeIcon : icon} size={22} color={color} />
-      <Text variant="pill" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="pill"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
         {label}
       </Text>
       <View style={[styles.dash, isActive && styles.activeDash]} />
@@ -47,7 +54,7 @@ function AddButton({ onPress }: { onPress(): void }): ReactNode {
       <LinearGradient colors={[colors.primaryLight, colors.primaryDark]} style={styles.addCircle}>
         <Icon name="add" size={30} color="inverse" />
       </LinearGradient>
-      <Text variant="pill" color="secondary" maxFontSizeMultiplier={1.2}>
+      <Text variant="pill" color="secondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {t('navigation.add')}
       </Text>
     </Touchable>

@@ -1,14 +1,14 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { HeaderBar, IconButton, Logo } from '../components';
+import { formatLabelWithCount, HeaderBar, IconButton, Logo } from '../components';
 import { useBadgeCounts } from '../stores/badgeCounts';
 
 /** The header of a tab's screen. */
 export function TabHeader(): ReactNode {
   const navigation = useNavigation();
   const count = useBadgeCounts((counts) => counts.Notices ?? 0);
-  const bellLabel = t('navigation.labelWithCount', { label: t('noticeList.title'), count });
+  const bellLabel = formatLabelWithCount(t('noticeList.title'), count);
   return (
     <HeaderBar
       right={

@@ -14,7 +14,7 @@ export function TabPage({ title, toolbar, children }: TabPageProps): ReactNode {
     <Page>
       <TabHeader />
       <Toolbar>
-        <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="title" role="heading">
           {title}
         </Text>
         {toolbar}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, shadows, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
-import { Column, Row, type StackProps } from './Stack';
+import { Column, Row, SplitRow, type StackProps } from './Stack';
 import { Text } from './Text';
 
 interface CardProps extends StackProps {
@@ -26,13 +26,14 @@ export function Card({
   return (
     <Column gap="md" {...props} style={[styles.card, isCompact && styles.compact, style]}>
       {title !== undefined && (
-        <Row>
-          {icon && <Icon name={icon} color="primary" />}
-          <Text variant="heading" role="heading" grow>
-            {title}
-          </Text>
-          {accessory}
-        </Row>
+        <SplitRow accessory={accessory}>
+          <Row>
+            {icon && <Icon name={icon} color="primary" />}
+            <Text variant="heading" role="heading" grow>
+              {title}
+            </Text>
+          </Row>
+        </SplitRow>
       )}
       {children}
     </Column>

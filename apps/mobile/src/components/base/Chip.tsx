@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
@@ -39,23 +39,20 @@ export function Chip(props: ChipProps): ReactNode {
 }
 
 /** Wraps chips. Their touch targets already separate the lines. */
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row wrap style={styles.row}>
-      {children}
-    </Row>
-  );
+export function ChipRow(props: Omit<ViewProps, 'style'>): ReactNode {
+  return <View {...props} style={styles.row} />;
 }
 
 const styles = StyleSheet.create({
-  target: { maxWidth: '100%' },
-  row: { rowGap: 0 },
+  target: { maxWidth: '100%', paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   chip: {
     minHeight: 36,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radii.large,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { ColorName, Tone } from '../../theme';
 import { Icon, IconSquare, type IconName } from './Icon';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { Text, useIsLargeText } from './Text';
 
 interface FactProps {
   label: string;
@@ -11,24 +11,27 @@ interface FactProps {
   note?: string;
 }
 
-/** A label at the left and its value at the right, as on a receipt. */
+/** A label at the left and its value at the right, as on a receipt. Large text stacks them. */
 export function FactRow(props: FactProps & { isTotal?: boolean; color?: ColorName }): ReactNode {
+  const isStacked = useIsLargeText();
+  const Container = isStacked ? Column : Row;
+  const align = isStacked ? undefined : 'right';
   return (
-    <Row accessible align="flex-start" gap="md">
-      <Text variant={props.isTotal ? 'heading' : 'body'} grow>
+    <Container accessible align="flex-start" gap={isStacked ? undefined : 'md'}>
+      <Text variant={props.isTotal ? 'heading' : 'body'} grow={!isStacked}>
         {props.label}
       </Text>
-      <Column style={styles.value}>
-        <Text variant={props.isTotal ? 'heading' : 'strong'} color={props.color} align="right">
+      <Column style={!isStacked && styles.value}>
+        <Text variant={props.isTotal ? 'heading' : 'strong'} color={props.color} align={align}>
           {props.value}
         </Text>
         {props.note !== undefined && (
-          <Text variant="caption" align="right">
+          <Text variant="caption" align={align}>
             {props.note}
           </Text>
         )}
       </Column>
-    </Row>
+    </Container>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { Text, useIsLargeText } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -15,6 +15,7 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value extends string>(
   props: SegmentedControlProps<Value>,
 ): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Row role="tablist" wrap gap="xxs" style={styles.track}>
       {props.options.map((option) => {
@@ -25,7 +26,11 @@ export function SegmentedControl<Value extends string>(
             role="tab"
             aria-selected={isSelected}
             onPress={() => props.onChange(option)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              !isLargeText && styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant={props.options.length > 3 ? 'label' : 'strong'}
@@ -43,6 +48,7 @@ export function SegmentedControl<Value extends string>(
 
 const styles = StyleSheet.create({
   track: { padding: spacing.xxs, borderRadius: radii.control, backgroundColor: colors.border },
-  segment: { flexGrow: 1, paddingHorizontal: spacing.sm, borderRadius: radii.small },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.xs, borderRadius: radii.small },
+  equalWidth: { flexBasis: 0 },
   selected: { backgroundColor: colors.primary },
 });

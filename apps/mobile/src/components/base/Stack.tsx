@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { colors, spacing, type SpacingName } from '../../theme';
+import { useIsLargeText } from './Text';
 
 export interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -21,12 +22,28 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }):
   );
 }
 
+/** Content with `accessory` at its right, or beneath it when text is large. */
+export function SplitRow({
+  accessory,
+  children,
+  ...props
+}: StackProps & { accessory: ReactNode }): ReactNode {
+  const isLargeText = useIsLargeText();
+  return (
+    <Row wrap={isLargeText} {...props}>
+      <Column style={isLargeText ? styles.fullWidth : styles.grow}>{children}</Column>
+      {accessory}
+    </Row>
+  );
+}
+
 export function Divider(): ReactNode {
   return <View style={styles.divider} />;
 }
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
+  fullWidth: { width: '100%' },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
   divider: { height: 1, backgroundColor: colors.divider },

@@ -1,11 +1,30 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { colors, typography, type ColorName, type TextVariant } from '../../theme';
+import { createContext, useContext, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { colors, maxFontScales, typography, type ColorName, type TextVariant } from '../../theme';
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   body: 'body',
   caption: 'secondary',
 };
+
+/** The largest font scale at which two labels fit side by side on a 360-point screen. */
+const MAX_ROW_FONT_SCALE = 1.4;
+
+const MaxFontScaleContext = createContext<number | undefined>(undefined);
+
+export function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+}
+
+/** For bars that do not scroll, which at full scale would leave no room for the page. */
+export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={MAX_ROW_FONT_SCALE}>{children}</MaxFontScaleContext>;
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,8 +43,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const textColor = colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'];
+  const maxFontScale = useContext(MaxFontScaleContext) ?? maxFontScales[variant];
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
         styles[variant],

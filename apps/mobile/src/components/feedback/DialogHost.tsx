@@ -14,7 +14,7 @@ export function DialogHost(): ReactNode {
   return (
     <Modal transparent statusBarTranslucent aria-label={dialog.title} onRequestClose={dismiss}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
-        <Card style={styles.card}>
+        <Card style={styles.card} onAccessibilityEscape={dismiss}>
           <Text variant="section" role="heading">
             {dialog.title}
           </Text>

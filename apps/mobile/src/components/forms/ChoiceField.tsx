@@ -29,7 +29,7 @@ export function ChoiceField<Values extends FieldValues, Option extends string | 
 
   return (
     <Field label={props.label} hint={props.hint} error={fieldState.error}>
-      <ChipRow>
+      <ChipRow role={allowsSeveral ? 'group' : 'radiogroup'}>
         {props.options.map((option) => (
           <Chip
             key={option}

@@ -8,6 +8,7 @@ import { Icon } from '../base/Icon';
 import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { TRANSLATED_ERROR_TYPE } from './useActionForm';
+import { useAnnouncement } from './useAnnouncement';
 import { useScrollIntoView } from './useScrollIntoView';
 
 /** The props of every control that is bound to a form. */
@@ -36,6 +37,7 @@ function translateFieldError({ type, message }: FieldError): string | undefined 
 export function Field({ label, hint, accessory, error, children }: FieldProps): ReactNode {
   const message = error && translateFieldError(error);
   const view = useScrollIntoView(message);
+  useAnnouncement(message);
   return (
     <View ref={view} style={styles.field}>
       {label !== undefined && (
@@ -49,7 +51,7 @@ export function Field({ label, hint, accessory, error, children }: FieldProps): 
       {hint !== undefined && <Text variant="caption">{hint}</Text>}
       {children}
       {message !== undefined && (
-        <Row role="alert" aria-live="polite" gap="xs" align="flex-start">
+        <Row role="alert" gap="xs" align="flex-start">
           <Icon name="alert-circle" size={17} color="danger" />
           <Text variant="label" color="danger" grow>
             {message}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Banner } from '../feedback/Banner';
+import { useAnnouncement } from './useAnnouncement';
 import { useScrollIntoView } from './useScrollIntoView';
 
 /** A failed submission that belongs to no single field. */
@@ -12,6 +13,7 @@ export function FormError<Values extends FieldValues>({
 }): ReactNode {
   const message = useFormState({ control }).errors.root?.message;
   const view = useScrollIntoView(message);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View ref={view}>

@@ -5,7 +5,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, sizes, typography } from '../../theme';
 import { IconButton } from '../base/IconButton';
-import { Column, Row } from '../base/Stack';
+import { Row, SplitRow } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Field, type BoundFieldProps } from './Field';
 
@@ -17,39 +17,41 @@ export function StepperField<Values extends FieldValues>(
   const { field, fieldState } = useController({ control, name });
   const count = typeof field.value === 'number' ? field.value : 0;
   const setCount = (value: number): void => field.onChange(Math.min(Math.max(value, min), max));
+  const stepper = (
+    <Row gap="xs">
+      <IconButton
+        icon="remove"
+        fill="primaryTint"
+        color="primary"
+        label={t('common.decrease', { label })}
+        isDisabled={count <= min}
+        onPress={() => setCount(count - 1)}
+      />
+      <TextInput
+        aria-label={label}
+        inputMode="numeric"
+        selectTextOnFocus
+        maxFontSizeMultiplier={1.4}
+        value={String(field.value)}
+        onChangeText={(text) => field.onChange(parseCount(text) ?? text)}
+        style={styles.input}
+      />
+      <IconButton
+        icon="add"
+        fill="primary"
+        color="inverse"
+        label={t('common.increase', { label })}
+        isDisabled={count >= max}
+        onPress={() => setCount(count + 1)}
+      />
+    </Row>
+  );
   return (
     <Field error={fieldState.error}>
-      <Row gap="xs">
-        <Column grow>
-          <Text variant="strong">{label}</Text>
-          {hint !== undefined && <Text variant="caption">{hint}</Text>}
-        </Column>
-        <IconButton
-          icon="remove"
-          fill="primaryTint"
-          color="primary"
-          label={t('common.decrease', { label })}
-          isDisabled={count <= min}
-          onPress={() => setCount(count - 1)}
-        />
-        <TextInput
-          aria-label={label}
-          inputMode="numeric"
-          selectTextOnFocus
-          maxFontSizeMultiplier={1.4}
-          value={String(field.value)}
-          onChangeText={(text) => field.onChange(parseCount(text) ?? text)}
-          style={styles.input}
-        />
-        <IconButton
-          icon="add"
-          fill="primary"
-          color="inverse"
-          label={t('common.increase', { label })}
-          isDisabled={count >= max}
-          onPress={() => setCount(count + 1)}
-        />
-      </Row>
+      <SplitRow accessory={stepper}>
+        <Text variant="strong">{label}</Text>
+        {hint !== undefined && <Text variant="caption">{hint}</Text>}
+      </SplitRow>
     </Field>
   );
 }

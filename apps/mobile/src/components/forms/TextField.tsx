@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, radii, sizes, spacing, typography } from '../../theme';
+import { colors, radii, shadows, sizes, spacing, typography } from '../../theme';
 import { Icon, type IconName } from '../base/Icon';
 import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
@@ -83,10 +83,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     borderWidth: 1.5,
-    borderColor: colors.inputBorder,
+    borderColor: colors.textBoxBorder,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary },
+  focused: { borderColor: colors.primary, boxShadow: shadows.focusRing },
   invalid: { borderColor: colors.danger },
   // The box's border shows focus, so the input draws no outline of its own.
   input: {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme';
 import { IconButton } from '../base/IconButton';
 import { Row } from '../base/Stack';
-import { Text } from '../base/Text';
+import { FontScaleLimit, Text } from '../base/Text';
 
 interface HeaderBarProps {
   left: ReactNode;
@@ -20,7 +20,7 @@ export function HeaderBar({ left, right, children }: HeaderBarProps): ReactNode 
     <Row gap="xs" style={[styles.bar, { paddingTop: insets.top + spacing.xs }]}>
       {left}
       <Row grow justify="center">
-        {children}
+        <FontScaleLimit>{children}</FontScaleLimit>
       </Row>
       <Row gap="xxs" style={styles.right}>
         {right}
@@ -37,7 +37,7 @@ export function Header({ title, actions }: { title: string; actions?: ReactNode 
       left={<IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
       right={actions}
     >
-      <Text variant="section" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+      <Text variant="section" role="heading" numberOfLines={1}>
         {title}
       </Text>
     </HeaderBar>

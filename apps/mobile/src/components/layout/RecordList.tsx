@@ -29,6 +29,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const items = resource.data ?? [];
   const isEmpty = resource.data !== undefined && !resource.error;
+  const hasHeaderContent = Boolean(props.header ?? resource.error) || items.length === 0;
 
   return (
     <FlashList
@@ -37,7 +38,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.cell}>{props.renderItem(item)}</View>}
       ListHeaderComponent={
-        <Column gap="md" style={styles.section}>
+        <Column gap="md" style={hasHeaderContent && styles.section}>
           {props.header}
           {items.length > 0 && <StaleBanner resource={resource} />}
           {items.length === 0 &&

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes } from '../../theme';
 import { Button, type ButtonProps } from '../base/Button';
-import { Row } from '../base/Stack';
+import { SplitRow } from '../base/Stack';
 import { Text } from '../base/Text';
 
 export function SectionHeading({
@@ -13,12 +13,14 @@ export function SectionHeading({
   action?: ButtonProps;
 }): ReactNode {
   return (
-    <Row style={styles.heading}>
-      <Text variant="section" role="heading" grow>
+    <SplitRow
+      style={styles.heading}
+      accessory={action && <Button isCompact variant="text" {...action} />}
+    >
+      <Text variant="section" role="heading">
         {title}
       </Text>
-      {action && <Button isCompact variant="text" {...action} />}
-    </Row>
+    </SplitRow>
   );
 }
 

@@ -31,7 +31,7 @@ export function Sheet({ title, onClose, hasInput = false, children }: SheetProps
           onStartShouldSetResponder={() => !hasInput}
           onResponderRelease={onClose}
         />
-        <View style={styles.sheet}>
+        <View style={styles.sheet} onAccessibilityEscape={onClose}>
           <Row style={styles.header}>
             <Text variant="section" role="heading" grow>
               {title}

@@ -73,7 +73,7 @@ export const navigation = {
   },
   labelWithCount_zero: '{{label}}',
   labelWithCount_one: '{{label}}, 1 new',
-  labelWithCount_other: '{{label}}, {{count}} new',
+  labelWithCount_other: '{{label}}, {{shownCount}} new',
   add: 'Add',
   addListing: 'Add a listing',
   tabs: {

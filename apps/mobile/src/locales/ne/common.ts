@@ -73,7 +73,7 @@ export const navigation = {
   },
   labelWithCount_zero: '{{label}}',
   labelWithCount_one: '{{label}}, 1 नयाँ',
-  labelWithCount_other: '{{label}}, {{count}} नयाँ',
+  labelWithCount_other: '{{label}}, {{shownCount}} नयाँ',
   add: 'थप्नुहोस्',
   addListing: 'लिस्टिङ थप्नुहोस्',
   tabs: {

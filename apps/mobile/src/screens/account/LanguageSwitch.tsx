@@ -12,7 +12,7 @@ const LANGUAGE_NAMES: [Language, string][] = [
 export function LanguageSwitch(): ReactNode {
   const currentLanguage = useLanguage();
   return (
-    <ChipRow>
+    <ChipRow role="radiogroup">
       {LANGUAGE_NAMES.map(([language, name]) => (
         <Chip
           key={language}

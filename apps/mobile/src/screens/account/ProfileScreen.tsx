@@ -1,7 +1,20 @@
-import { profileSchema, type NotificationToggles } from '@goreto/core';
+import { formatPhone, profileSchema, type NotificationToggles } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Button, Card, Header, ListRow, Page, ScrollBody, Text, ToggleRow } from '../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  Header,
+  HeroCard,
+  ListRow,
+  Page,
+  Row,
+  ScrollBody,
+  Text,
+  ToggleRow,
+} from '../../components';
 import { FormError, PhoneField, TextField, useActionForm } from '../../components/forms';
 import { useTask } from '../../data/useTask';
 import type { PageProps } from '../../navigation/routes';
@@ -14,11 +27,28 @@ import { saveProfile } from './saveProfile';
 
 const TOPICS = ['bookings', 'messages', 'priceAlerts'] as const;
 
+function IdentityCard(): ReactNode {
+  const { name, role } = useUser();
+  return (
+    <HeroCard>
+      <Row accessible gap="md">
+        <Avatar name={name} size={64} />
+        <Column grow>
+          <Text variant="title" color="inverse">
+            {name}
+          </Text>
+          <Text color="onForest">{t(`navigation.roles.${role}`)}</Text>
+        </Column>
+      </Row>
+    </HeroCard>
+  );
+}
+
 function DetailsCard(): ReactNode {
   const user = useUser();
   const { control, submit, isSubmitting, reset, formState } = useActionForm({
     schema: profileSchema,
-    defaultValues: { name: user.name, phone: user.phone ?? '' },
+    defaultValues: { name: user.name, phone: user.phone ? formatPhone(user.phone) : '' },
     async onSubmit(values) {
       await saveProfile(user.id, profileSchema.parse(values));
       reset(values);
@@ -63,6 +93,7 @@ export function ProfileScreen({ navigation }: PageProps<'Profile'>): ReactNode {
     <Page>
       <Header title={t('navigation.drawer.Profile.title')} />
       <ScrollBody>
+        <IdentityCard />
         <DetailsCard />
         <Card title={t('profile.language')} icon="language" gap="xs">
           <LanguageSwitch />

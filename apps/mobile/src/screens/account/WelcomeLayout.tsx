@@ -7,7 +7,7 @@ import { colors, radii, ridgePalettes, spacing } from '../../theme';
 import { LanguageSwitch } from './LanguageSwitch';
 
 /** The height that the sign-in form needs. The drawing gets the rest. */
-const FORM_HEIGHT = 510;
+const FORM_HEIGHT = 465;
 const MIN_DRAWING_HEIGHT = 150;
 
 /** The frame of the screens before the app: the mark over a range, then a form. */

@@ -9,7 +9,7 @@ import { colors, spacing } from '../../theme';
 
 const HEIGHT = 150;
 const INSET = 8;
-const AXIS_WIDTH = 54;
+const AXIS_WIDTH = 60;
 
 /** Each night's sleeping height. `flaggedNights` are drawn larger and in the warning colour. */
 export function HeightChart({

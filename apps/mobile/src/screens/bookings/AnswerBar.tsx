@@ -15,6 +15,7 @@ export function AnswerBar({ booking }: { booking: Booking }): ReactNode {
   return (
     <StickyBar>
       <ReasonButton
+        grow
         label={t('bookings.decline')}
         sheet={{
           title: t('bookings.declineTitle'),

@@ -1,7 +1,7 @@
 import type { Booking, Refund, RefundState } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Card, Column, Pill, ResourceFallback, Row, Text } from '../../components';
+import { Card, Pill, ResourceFallback, SplitRow, Text } from '../../components';
 import { useLiveQuery } from '../../data/useLiveQuery';
 import { formatMoney } from '../../i18n/format';
 import type { Tone } from '../../theme';
@@ -22,15 +22,16 @@ export function RefundsCard({ booking }: { booking: Booking }): ReactNode {
     <Card title={t('bookings.refunds')} icon="arrow-undo">
       {!refunds.data && <ResourceFallback resource={refunds} placeholderRowCount={1} />}
       {refunds.data?.map(({ id, amountPaisa, cause, state }) => (
-        <Row accessible key={id}>
-          <Column grow>
-            <Text variant="strong">{formatMoney(amountPaisa)}</Text>
-            <Text variant="caption">
-              {cause === 'not_owed' ? t('bookings.notOwed') : t(`bookingEvent.${cause}`)}
-            </Text>
-          </Column>
-          <Pill tone={STATE_TONES[state]} label={t(`refundState.${state}`)} />
-        </Row>
+        <SplitRow
+          accessible
+          key={id}
+          accessory={<Pill tone={STATE_TONES[state]} label={t(`refundState.${state}`)} />}
+        >
+          <Text variant="strong">{formatMoney(amountPaisa)}</Text>
+          <Text variant="caption">
+            {cause === 'not_owed' ? t('bookings.notOwed') : t(`bookingEvent.${cause}`)}
+          </Text>
+        </SplitRow>
       ))}
     </Card>
   );

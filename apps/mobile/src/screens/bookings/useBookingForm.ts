@@ -1,6 +1,7 @@
 import {
   ActionError,
   bookingFormSchema,
+  formatPhone,
   hasErrorCode,
   quoteBooking,
   type Departure,
@@ -58,7 +59,7 @@ export function useBookingForm({
     defaultValues: {
       departureId: initialDepartureId,
       travellers: 1,
-      contactPhone: user.phone ?? '',
+      contactPhone: user.phone ? formatPhone(user.phone) : '',
     },
     onSubmit: createBooking,
   });

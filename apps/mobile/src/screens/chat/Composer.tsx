@@ -1,11 +1,12 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Column, IconButton, Rail, Row, StickyBar } from '../../components';
 import { InputBox, LengthCounter } from '../../components/forms';
-import { sizes } from '../../theme';
+import { sizes, spacing } from '../../theme';
 
 const COUNTER_FROM_FRACTION = 0.8;
+const INPUT_LINE_HEIGHT = 20;
 
 interface ComposerProps {
   label: string;
@@ -28,6 +29,7 @@ export function Composer({
   onSend,
 }: ComposerProps): ReactNode {
   const { length } = text.trim();
+  const emptyHeight = INPUT_LINE_HEIGHT * useWindowDimensions().fontScale + 2 * spacing.md;
   return (
     <StickyBar>
       <Column grow gap="xs">
@@ -51,7 +53,7 @@ export function Composer({
               readOnly={isBusy}
               isInvalid={length > lengthLimit}
               onChangeText={onChangeText}
-              style={[styles.input, !text && styles.emptyInput]}
+              style={[styles.input, !text && { height: emptyHeight }]}
             />
           </Column>
           <IconButton
@@ -70,5 +72,4 @@ export function Composer({
 
 const styles = StyleSheet.create({
   input: { minHeight: sizes.touchTarget, maxHeight: 120 },
-  emptyInput: { height: sizes.touchTarget },
 });

@@ -3,7 +3,17 @@ import { getOtherPartyId, getPartyName, toNepalDate, toNepalTime, type Thread } 
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Card, Column, Pill, RecordList, Row, Text, Thumbnail, Touchable } from '../../components';
+import {
+  Card,
+  Column,
+  Pill,
+  RecordList,
+  Row,
+  SplitRow,
+  Text,
+  Thumbnail,
+  Touchable,
+} from '../../components';
 import { useToday } from '../../data/useNow';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
 import { TabPage } from '../../navigation/TabPage';
@@ -22,7 +32,7 @@ function ThreadRow({ thread }: { thread: Thread }): ReactNode {
         <Row gap="md">
           <Thumbnail photoId={thread.photoId} size={56} />
           <Column grow>
-            <Row wrap justify="space-between" gap="xxs">
+            <Row wrap justify="space-between" gap="xs">
               <Text variant="heading">{getPartyName(thread, getOtherPartyId(thread, userId))}</Text>
               <Text variant="caption">
                 {isToday ? formatTimeOfDay(toNepalTime(sentAt)) : formatDay(toNepalDate(sentAt))}
@@ -31,12 +41,13 @@ function ThreadRow({ thread }: { thread: Thread }): ReactNode {
             <Text variant="caption" numberOfLines={1}>
               {thread.title}
             </Text>
-            <Row>
-              <Text variant={unreadCount > 0 ? 'strong' : 'body'} numberOfLines={1} grow>
+            <SplitRow
+              accessory={unreadCount > 0 && <Pill label={t('chat.unread', { unreadCount })} />}
+            >
+              <Text variant={unreadCount > 0 ? 'strong' : 'body'} numberOfLines={1}>
                 {thread.lastMessagePreview}
               </Text>
-              {unreadCount > 0 && <Pill label={t('chat.unread', { unreadCount })} />}
-            </Row>
+            </SplitRow>
           </Column>
         </Row>
       </Card>

@@ -1,37 +1,35 @@
 import {
   addCalendarDays,
   countSeatsLeft,
+  formatMonthName,
   toLocalDate,
   WEEKDAY_NAMES,
   type Departure,
-  type Listing,
 } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, Touchable } from '../../components';
-import { formatWeekday } from '../../i18n/format';
+import { formatBikramSambat } from '../../i18n/format';
 import { useLanguage } from '../../i18n/language';
 import { colors, radii, spacing } from '../../theme';
-import { formatSeatsLeft } from './formatSeatsLeft';
 
 const MAX_FONT_SCALE = 1.2;
 
 interface DepartureCalendarProps {
   /** `YYYY-MM` */
   month: string;
-  listing: Listing;
   departures: Departure[];
   onSelect(departure: Departure): void;
 }
 
 export function DepartureCalendar({
   month,
-  listing,
   departures,
   onSelect,
 }: DepartureCalendarProps): ReactNode {
   const language = useLanguage();
+  const monthName = formatMonthName(Number(month.slice(5)), language);
   const firstDate = `${month}-01`;
   const leadingDayCount = toLocalDate(firstDate).getDay();
   const dates = Array.from({ length: 31 }, (_, index) => addCalendarDays(firstDate, index)).filter(
@@ -40,6 +38,9 @@ export function DepartureCalendar({
 
   return (
     <View style={styles.grid}>
+      <Text variant="caption" align="center" style={styles.range}>
+        {formatBikramSambat(firstDate)} – {formatBikramSambat(dates.at(-1) ?? firstDate)}
+      </Text>
       {WEEKDAY_NAMES[language].map((name) => (
         <Text
           aria-hidden
@@ -67,10 +68,12 @@ export function DepartureCalendar({
           );
         }
         const count = countSeatsLeft(departure);
+        const availability = count > 0 ? t('departures.left', { count }) : t('departures.full');
+        const weekdayName = WEEKDAY_NAMES[language][toLocalDate(date).getDay()];
         return (
           <Touchable
             key={date}
-            aria-label={`${formatWeekday(date)}, ${formatSeatsLeft(listing, departure)}`}
+            aria-label={`${weekdayName}, ${monthName} ${index + 1}, ${availability}`}
             onPress={() => onSelect(departure)}
             style={[styles.column, styles.day, count > 0 ? styles.available : styles.full]}
           >
@@ -82,8 +85,9 @@ export function DepartureCalendar({
               color={count > 0 ? 'primaryDark' : 'secondary'}
               numberOfLines={1}
               allowFontScaling={false}
+              style={styles.availability}
             >
-              {count > 0 ? t('departures.left', { count }) : t('departures.full')}
+              {availability}
             </Text>
           </Touchable>
         );
@@ -95,6 +99,7 @@ export function DepartureCalendar({
 const styles = StyleSheet.create({
   // The negative margin makes seven 44-point columns fit a 360-point screen.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
+  range: { width: '100%', marginBottom: spacing.sm },
   column: { width: '14.28%', minWidth: 0 },
   day: {
     minHeight: 48,
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.surface,
   },
+  availability: { fontWeight: '400' },
   available: { backgroundColor: colors.primaryTint },
   full: { backgroundColor: colors.fill },
 });

@@ -15,6 +15,7 @@ import {
   Pill,
   ResourceFallback,
   Row,
+  SplitRow,
   Text,
   Touchable,
 } from '../../components';
@@ -44,14 +45,19 @@ function DepartureRow({
   return (
     <Touchable onPress={() => onSelect(departure)}>
       <Row>
-        <Column grow>
+        <SplitRow
+          grow
+          gap="xs"
+          accessory={
+            <Pill
+              tone={countSeatsLeft(departure) > LOW_SEAT_COUNT ? 'green' : 'orange'}
+              label={formatSeatsLeft(listing, departure)}
+            />
+          }
+        >
           <Text variant="strong">{formatWeekday(departure.startDate)}</Text>
           <Text variant="caption">{formatBikramSambat(departure.startDate)}</Text>
-        </Column>
-        <Pill
-          tone={countSeatsLeft(departure) > LOW_SEAT_COUNT ? 'green' : 'orange'}
-          label={formatSeatsLeft(listing, departure)}
-        />
+        </SplitRow>
         <Icon name="chevron-forward" size={18} color="secondary" />
       </Row>
     </Touchable>
@@ -110,12 +116,7 @@ export function DeparturePicker({ listing, onSelect }: DeparturePickerProps): Re
         <Text align="center">{t('departures.none')}</Text>
       )}
       {departures.length > MAX_ROW_COUNT ? (
-        <DepartureCalendar
-          month={month}
-          listing={listing}
-          departures={departures}
-          onSelect={selectDeparture}
-        />
+        <DepartureCalendar month={month} departures={departures} onSelect={selectDeparture} />
       ) : (
         departures.map((departure) => (
           <DepartureRow

@@ -2,27 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Icon, Row, Text, Touchable } from '../../components';
-import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import { Icon, Row, Text, Touchable } from '../../components';
+import { colors, radii, shadows, spacing } from '../../theme';
 
 /** Looks like the search bar, and opens it. */
 export function SearchLauncher(): ReactNode {
   const navigation = useNavigation();
+  const openSearch = (): void => navigation.navigate('Search');
   return (
-    <Touchable
-      aria-label={t('search.title')}
-      onPress={() => navigation.navigate('Search')}
-      style={styles.bar}
-    >
-      <Row>
-        <Text color="secondary" numberOfLines={1} grow>
+    <Row style={styles.bar}>
+      <Touchable onPress={openSearch} style={styles.example}>
+        <Text color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.25}>
           {t('search.placeholder')}
         </Text>
-        <Column align="center" justify="center" style={styles.button}>
-          <Icon name="search" color="inverse" />
-        </Column>
-      </Row>
-    </Touchable>
+      </Touchable>
+      <Touchable aria-label={t('search.title')} onPress={openSearch} style={styles.button}>
+        <Icon name="search" color="inverse" />
+      </Touchable>
+    </Row>
   );
 }
 
@@ -38,10 +35,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radii.control,
-    backgroundColor: colors.primary,
-  },
+  example: { flex: 1 },
+  button: { alignItems: 'center', borderRadius: radii.control, backgroundColor: colors.primary },
 });

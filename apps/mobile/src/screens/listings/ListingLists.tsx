@@ -1,15 +1,19 @@
 import type { Listing } from '@goreto/core';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Rail, RecordList, SectionHeading, type RecordListProps } from '../../components';
+import {
+  Rail,
+  RecordList,
+  SectionHeading,
+  useIsLargeText,
+  type RecordListProps,
+} from '../../components';
 import { ListingCard } from './ListingCard';
 
 const RAIL_CARD_WIDTH = 168;
-/** Above this text size, two cards no longer fit side by side. */
-const SINGLE_COLUMN_FONT_SCALE = 1.4;
+const LARGE_TEXT_RAIL_CARD_WIDTH = 240;
 
 export function ListingGrid(props: Omit<RecordListProps<Listing>, 'renderItem'>): ReactNode {
-  const columnCount = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsLargeText() ? 1 : 2;
   return (
     <RecordList
       {...props}
@@ -26,8 +30,7 @@ export function ListingRail({
   title?: string;
   listings: Listing[];
 }): ReactNode {
-  const width =
-    RAIL_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, SINGLE_COLUMN_FONT_SCALE);
+  const width = useIsLargeText() ? LARGE_TEXT_RAIL_CARD_WIDTH : RAIL_CARD_WIDTH;
   if (listings.length === 0) return null;
   return (
     <>

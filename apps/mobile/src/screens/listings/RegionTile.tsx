@@ -29,7 +29,7 @@ export function RegionTile({
       <Photo photoId={region.photoId} style={StyleSheet.absoluteFill} />
       <LinearGradient
         colors={[colors.transparent, colors.photoScrim]}
-        locations={[0, 0.6]}
+        locations={[0, 0.5]}
         style={styles.caption}
       >
         <Text variant="heading" color="inverse">
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     overflow: 'hidden',
   },
-  caption: { paddingHorizontal: spacing.md, paddingTop: spacing.xl, paddingBottom: spacing.sm },
+  caption: { paddingHorizontal: spacing.md, paddingTop: spacing.xxl, paddingBottom: spacing.sm },
 });

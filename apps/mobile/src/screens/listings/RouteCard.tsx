@@ -1,7 +1,7 @@
 import type { RouteDay } from '@goreto/core';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Pill, Row, Text } from '../../components';
+import { Button, Card, Pill, Row, SplitRow, Text } from '../../components';
 import { formatAltitude, joinFacts } from '../../i18n/format';
 
 const COLLAPSED_DAY_COUNT = 5;
@@ -27,10 +27,15 @@ export function RouteCard({
           ) : (
             <Pill tone="grey" label={t('listings.day', { number: index + 1 })} />
           )}
-          <Text variant="strong" grow>
-            {joinFacts(day.place, route[index - 1]?.place === day.place && t('listings.restDay'))}
-          </Text>
-          <Text variant="caption">{formatAltitude(day.sleepAltitudeM)}</Text>
+          <SplitRow
+            grow
+            gap="xxs"
+            accessory={<Text variant="caption">{formatAltitude(day.sleepAltitudeM)}</Text>}
+          >
+            <Text variant="strong">
+              {joinFacts(day.place, route[index - 1]?.place === day.place && t('listings.restDay'))}
+            </Text>
+          </SplitRow>
         </Row>
       ))}
       {!isExpanded && (

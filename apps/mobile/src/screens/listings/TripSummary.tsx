@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import { Column, Row, Text, Thumbnail } from '../../components';
+import { Column, Row, Text, Thumbnail, useIsLargeText } from '../../components';
+
+const LARGE_TEXT_PHOTO_SIZE = 44;
 
 interface TripSummaryProps {
   photoId: string | null | undefined;
@@ -17,9 +19,10 @@ export function TripSummary({
   photoSize = 64,
   children,
 }: TripSummaryProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="md">
-      <Thumbnail photoId={photoId} size={photoSize} />
+    <Row gap="md" align={isLargeText ? 'flex-start' : 'center'}>
+      <Thumbnail photoId={photoId} size={isLargeText ? LARGE_TEXT_PHOTO_SIZE : photoSize} />
       <Column grow gap="xxs">
         <Text variant="heading">{title}</Text>
         {lines.map((line) => (

@@ -1,7 +1,7 @@
 import { MAX_CAPACITY, type Departure } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Button, Card, Column, IconButton, Row, Text } from '../../components';
+import { Button, Card, IconButton, Row, SplitRow, Text } from '../../components';
 import { ReasonButton } from '../../components/forms';
 import { callAction } from '../../data/client';
 import { useTask } from '../../data/useTask';
@@ -20,31 +20,33 @@ export function DepartureActionsCard({
     callAction('catalogue.updateDeparture', { departureId, ...changes }),
   );
   const label = t('myDepartures.capacity');
+  const stepper = (
+    <Row gap="lg">
+      <IconButton
+        icon="remove"
+        fill="primaryTint"
+        color="primary"
+        label={t('common.decrease', { label })}
+        isDisabled={isRunning || capacity <= seatsTaken}
+        onPress={() => update({ capacity: capacity - 1 })}
+      />
+      <Text variant="section">{capacity}</Text>
+      <IconButton
+        icon="add"
+        fill="primary"
+        color="inverse"
+        label={t('common.increase', { label })}
+        isDisabled={isRunning || capacity >= MAX_CAPACITY}
+        onPress={() => update({ capacity: capacity + 1 })}
+      />
+    </Row>
+  );
   return (
     <Card>
-      <Row>
-        <Column grow>
-          <Text variant="strong">{label}</Text>
-          <Text variant="caption">{t('myDepartures.walkInHint')}</Text>
-        </Column>
-        <IconButton
-          icon="remove"
-          fill="primaryTint"
-          color="primary"
-          label={t('common.decrease', { label })}
-          isDisabled={isRunning || capacity <= seatsTaken}
-          onPress={() => update({ capacity: capacity - 1 })}
-        />
-        <Text variant="section">{capacity}</Text>
-        <IconButton
-          icon="add"
-          fill="primary"
-          color="inverse"
-          label={t('common.increase', { label })}
-          isDisabled={isRunning || capacity >= MAX_CAPACITY}
-          onPress={() => update({ capacity: capacity + 1 })}
-        />
-      </Row>
+      <SplitRow accessory={stepper}>
+        <Text variant="strong">{label}</Text>
+        <Text variant="caption">{t('myDepartures.walkInHint')}</Text>
+      </SplitRow>
       <Row wrap>
         <Button
           grow

@@ -5,8 +5,8 @@ import {
   Card,
   RecordList,
   ResourcePage,
-  Row,
   SectionHeading,
+  SplitRow,
   Text,
   Touchable,
 } from '../../components';
@@ -28,12 +28,11 @@ function PartyCard({ booking, onOpen }: { booking: Booking; onOpen(): void }): R
   return (
     <Card isCompact gap="xs">
       <Touchable onPress={onOpen}>
-        <Row>
-          <Text variant="heading" color="primary" grow>
+        <SplitRow accessory={<StatusPill booking={booking} />}>
+          <Text variant="heading" color="primary">
             {joinFacts(booking.reference, formatParty(booking.trip, booking.travellers))}
           </Text>
-          <StatusPill booking={booking} />
-        </Row>
+        </SplitRow>
       </Touchable>
       <GuestLines booking={booking} />
       <CallRow name={booking.travellerName} phone={booking.contactPhone} />

@@ -6,8 +6,8 @@ import {
   Pill,
   RecordList,
   ResourcePage,
-  Row,
   SectionHeading,
+  SplitRow,
   Text,
   Touchable,
 } from '../../components';
@@ -22,15 +22,16 @@ import { OccupancyBar } from './OccupancyBar';
 export function DepartureSummary({ departure }: { departure: Departure }): ReactNode {
   return (
     <>
-      <Row>
-        <Text variant="strong" grow>
-          {formatBothCalendars(departure.startDate)}
-        </Text>
-        <Pill
-          tone={departure.status === 'open' ? 'green' : 'grey'}
-          label={t(`myDepartures.status.${departure.status}`)}
-        />
-      </Row>
+      <SplitRow
+        accessory={
+          <Pill
+            tone={departure.status === 'open' ? 'green' : 'grey'}
+            label={t(`myDepartures.status.${departure.status}`)}
+          />
+        }
+      >
+        <Text variant="strong">{formatBothCalendars(departure.startDate)}</Text>
+      </SplitRow>
       <OccupancyBar departure={departure} />
     </>
   );

@@ -20,9 +20,11 @@ import { useTask } from '../../data/useTask';
 import { formatInstant } from '../../i18n/format';
 import { openLink } from '../../navigation/openLink';
 import { useUser } from '../../stores/session';
+import { getNoticeStyle } from './getNoticeStyle';
 import { markNoticesRead } from './useUnreadNotices';
 
 function NoticeRow({ notice }: { notice: Notice }): ReactNode {
+  const { icon, tone } = getNoticeStyle(notice.key);
   function openSubject(): void {
     markNoticesRead([notice]);
     openLink(notice.link);
@@ -31,10 +33,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
     <Touchable onPress={openSubject}>
       <Card isCompact>
         <Row gap="md" align="flex-start">
-          <IconSquare
-            name={notice.topic === 'bookings' ? 'ticket' : 'notifications'}
-            tone={notice.isRead ? 'grey' : 'green'}
-          />
+          <IconSquare name={icon} tone={notice.isRead ? 'grey' : tone} />
           <Column grow gap="xxs">
             <Row>
               <Text variant="strong" grow>

@@ -12,8 +12,8 @@ import {
   Pill,
   RecordList,
   ResourceFallback,
-  Row,
   SectionHeading,
+  SplitRow,
   Text,
   Touchable,
 } from '../../components';
@@ -74,18 +74,19 @@ function LedgerRow({ entry }: { entry: LedgerEntry }): ReactNode {
   return (
     <Touchable onPress={() => navigation.navigate('BookingDetail', { bookingId: entry.id })}>
       <Card isCompact>
-        <Row>
-          <Column grow>
-            <Text variant="strong">{entry.title}</Text>
-            <Text variant="caption">
-              {joinFacts(formatDay(entry.startDate), t(`bookingStatus.${entry.status}`))}
-            </Text>
-          </Column>
-          <Column align="flex-end" gap="xxs">
-            <Text variant="heading">{formatMoney(entry.earnedPaisa)}</Text>
-            {isHeld && <Pill tone="orange" label={t('statement.heldPaisa')} />}
-          </Column>
-        </Row>
+        <SplitRow
+          accessory={
+            <Column align="flex-end" gap="xxs">
+              <Text variant="heading">{formatMoney(entry.earnedPaisa)}</Text>
+              {isHeld && <Pill tone="orange" label={t('statement.heldPaisa')} />}
+            </Column>
+          }
+        >
+          <Text variant="strong">{entry.title}</Text>
+          <Text variant="caption">
+            {joinFacts(formatDay(entry.startDate), t(`bookingStatus.${entry.status}`))}
+          </Text>
+        </SplitRow>
       </Card>
     </Touchable>
   );

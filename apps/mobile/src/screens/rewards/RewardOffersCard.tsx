@@ -2,7 +2,7 @@ import type { Reward } from '@goreto/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { Button, Card, Column, IconFact, ResourceFallback, Row, Text } from '../../components';
+import { Button, Card, IconFact, ResourceFallback, SplitRow, Text } from '../../components';
 import { callAction } from '../../data/client';
 import { useLiveQuery } from '../../data/useLiveQuery';
 import { useTask } from '../../data/useTask';
@@ -29,25 +29,26 @@ function RewardRow({
     setRequestId(randomUUID());
   });
   return (
-    <Row>
-      <Column grow>
-        <IconFact
-          icon="gift"
-          tone="purple"
-          label={title}
-          value={t('rewards.amountOff', { discountPaisa })}
-          note={t('rewards.points', { count: costPoints })}
+    <SplitRow
+      accessory={
+        <Button
+          isCompact
+          label={t('rewards.redeem')}
+          accessibleLabel={`${t('rewards.redeem')}: ${title}`}
+          isDisabled={useUser().pointsBalance < costPoints}
+          isBusy={redeemTask.isRunning}
+          onPress={redeemTask.run}
         />
-      </Column>
-      <Button
-        isCompact
-        label={t('rewards.redeem')}
-        accessibleLabel={`${t('rewards.redeem')}: ${title}`}
-        isDisabled={useUser().pointsBalance < costPoints}
-        isBusy={redeemTask.isRunning}
-        onPress={redeemTask.run}
+      }
+    >
+      <IconFact
+        icon="gift"
+        tone="purple"
+        label={title}
+        value={t('rewards.amountOff', { discountPaisa })}
+        note={t('rewards.points', { count: costPoints })}
       />
-    </Row>
+    </SplitRow>
   );
 }
 

@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Page, ResourceBody, Row, SectionHeading } from '../../components';
+import {
+  EmptyState,
+  Page,
+  ResourceBody,
+  Row,
+  SectionHeading,
+  useIsLargeText,
+} from '../../components';
 import { TabHeader } from '../../navigation/TabHeader';
 import { SearchLauncher } from '../home/SearchLauncher';
 import { RegionTile, useRegionSummaries } from '../listings/RegionTile';
@@ -14,13 +21,14 @@ function isTown({ id }: RegionSummary): boolean {
 }
 
 function RegionGrid({ title, regions }: { title: string; regions: RegionSummary[] }): ReactNode {
+  const cellStyle = useIsLargeText() ? styles.fullCell : styles.halfCell;
   if (regions.length === 0) return null;
   return (
     <>
       <SectionHeading title={title} />
       <Row wrap>
         {regions.map((region) => (
-          <View key={region.id} style={styles.cell}>
+          <View key={region.id} style={cellStyle}>
             <RegionTile region={region} />
           </View>
         ))}
@@ -61,4 +69,7 @@ export function ExploreScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({
+  halfCell: { flexGrow: 1, flexBasis: '45%' },
+  fullCell: { width: '100%' },
+});

@@ -10,7 +10,7 @@ export function PackingCard({ pack: { booking, packedItems } }: { pack: TripPack
     <Card
       title={t('tripPack.packing')}
       icon="bag-handle"
-      gap="xxs"
+      gap="xs"
       accessory={<Pill label={`${packedItems.length} / ${items.length}`} />}
     >
       {items.map((item) => {
