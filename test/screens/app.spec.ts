@@ -66,6 +66,7 @@ test('finding a trip', async ({ app, texts }) => {
   }
   await captureScreen(app, 'listing');
   await captureScreen(app, 'listing-weather', texts.departures.title);
+  await captureScreen(app, 'listing-route', texts.listings.route);
   await captureScreen(app, 'listing-ascent', texts.ascent.title);
   await captureScreen(app, 'listing-reviews', texts.reviews.title);
   await app.press(texts.alerts.set);
@@ -78,6 +79,7 @@ test('finding a trip', async ({ app, texts }) => {
   await app.blockBackend();
   await app.openPath('home');
   await captureScreen(app, 'home-offline', texts.common.offlineTitle);
+  await captureScreen(app, 'home-offline-listings', texts.home.regions);
   await app.openPath('listings/rara-lake-trek');
   await captureScreen(app, 'listing-offline', texts.common.offlineTitle);
 });

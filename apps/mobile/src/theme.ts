@@ -63,7 +63,7 @@ export const radii = {
   round: 999,
 } as const;
 
-export const sizes = { touchTarget: 44, control: 52 } as const;
+export const sizes = { touchTarget: 44, control: 52, inputLine: 22 } as const;
 
 export const shadows = {
   card: '0 4px 12px rgba(26, 26, 26, 0.07)',

@@ -105,8 +105,9 @@ const styles = StyleSheet.create({
   tallStrip: { paddingTop: spacing.xl },
   addButton: { position: 'absolute', top: 0, alignSelf: 'center', alignItems: 'center' },
   addCircle: {
-    width: 52,
-    height: 52,
+    width: 50,
+    height: 50,
+    marginBottom: 3,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

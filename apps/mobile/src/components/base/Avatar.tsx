@@ -3,7 +3,13 @@ import { colors, radii } from '../../theme';
 import { Column } from './Stack';
 import { Text } from './Text';
 
-export function Avatar({ name, size = 44 }: { name: string; size?: number }): ReactNode {
+interface AvatarProps {
+  name: string;
+  size?: number;
+  isOnForest?: boolean;
+}
+
+export function Avatar({ name, size = 44, isOnForest }: AvatarProps): ReactNode {
   const [initial = ''] = name;
   return (
     <Column
@@ -14,10 +20,14 @@ export function Avatar({ name, size = 44 }: { name: string; size?: number }): Re
         width: size,
         height: size,
         borderRadius: radii.round,
-        backgroundColor: colors.primary,
+        backgroundColor: isOnForest ? colors.primaryTint : colors.primary,
       }}
     >
-      <Text variant={size > 50 ? 'title' : 'heading'} color="inverse" allowFontScaling={false}>
+      <Text
+        variant={size > 50 ? 'title' : 'heading'}
+        color={isOnForest ? 'forest' : 'inverse'}
+        allowFontScaling={false}
+      >
         {initial.toUpperCase()}
       </Text>
     </Column>

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: 36,
     paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderRadius: radii.large,
     borderWidth: 1,
     borderColor: colors.inputBorder,

@@ -1,24 +1,40 @@
 import { getPhotoUrl, type PhotoSize } from '@goreto/core/startup';
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useConnectivity } from '../../data/connectivity';
 import { getServices } from '../../services';
 import { radii, ridgePalettes } from '../../theme';
+import { Ridges } from '../brand/Ridges';
 
 interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   photoId: string | null | undefined;
   size?: PhotoSize;
 }
 
-/** A listing photo. A full-size one shows its cached thumbnail until it has loaded. */
+/**
+ * A listing photo. A full-size one shows its cached thumbnail until it has loaded. A thumbnail that
+ * fails to load shows a drawing, and is requested again on the next reconnection.
+ */
 export function Photo({
   photoId,
   size = 'thumbnail',
   contentFit = 'cover',
   style,
 }: PhotoProps): ReactNode {
-  const getSource = (sourceSize: PhotoSize): ImageProps['placeholder'] =>
-    photoId ? { uri: getPhotoUrl(getServices().functionsUrl, photoId, sourceSize) } : null;
+  const requestKey = useConnectivity(({ reconnectCount }) => `${photoId}:${reconnectCount}`);
+  const [failedRequestKey, setFailedRequestKey] = useState<string>();
+  if (!photoId || (size === 'thumbnail' && failedRequestKey === requestKey)) {
+    return (
+      <View style={[styles.fallback, style]}>
+        <Ridges palette="meadow" height="60%" />
+      </View>
+    );
+  }
+
+  const getSource = (sourceSize: PhotoSize): ImageProps['placeholder'] => ({
+    uri: getPhotoUrl(getServices().functionsUrl, photoId, sourceSize),
+  });
   return (
     <Image
       aria-hidden
@@ -28,6 +44,7 @@ export function Photo({
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       recyclingKey={photoId}
+      onError={() => setFailedRequestKey(requestKey)}
       style={[styles.photo, style]}
     />
   );
@@ -42,4 +59,7 @@ export function Thumbnail({
   );
 }
 
-const styles = StyleSheet.create({ photo: { backgroundColor: ridgePalettes.mist[1] } });
+const styles = StyleSheet.create({
+  photo: { backgroundColor: ridgePalettes.mist[1] },
+  fallback: { overflow: 'hidden', backgroundColor: ridgePalettes.mist[0] },
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { colors, ridgePalettes } from '../../theme';
 
@@ -12,7 +12,7 @@ const NEAR_RIDGE = 'M0 104C50 86 100 92 150 102S250 108 300 96 370 92 400 100V12
 
 interface RidgesProps {
   palette: keyof typeof ridgePalettes;
-  height: number;
+  height: DimensionValue;
 }
 
 /** Three mountain ridges along the bottom edge of the parent. */

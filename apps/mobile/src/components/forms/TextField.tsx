@@ -98,5 +98,10 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 112, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    lineHeight: sizes.inputLine,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
 });

@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     height: 2,
     backgroundColor: colors.border,
   },
-  step: { flex: 1, alignItems: 'center' },
+  step: { flex: 1, alignItems: 'center', gap: spacing.xxs },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ListResource } from '../../data/resource';
@@ -29,7 +29,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const items = resource.data ?? [];
   const isEmpty = resource.data !== undefined && !resource.error;
-  const hasHeaderContent = Boolean(props.header ?? resource.error) || items.length === 0;
+  const hasHeaderContent =
+    Children.count(props.header) > 0 || Boolean(resource.error) || items.length === 0;
 
   return (
     <FlashList
@@ -39,8 +40,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       renderItem={({ item }) => <View style={styles.cell}>{props.renderItem(item)}</View>}
       ListHeaderComponent={
         <Column gap="md" style={hasHeaderContent && styles.section}>
-          {props.header}
           {items.length > 0 && <StaleBanner resource={resource} />}
+          {props.header}
           {items.length === 0 &&
             (isEmpty ? <EmptyState {...props.empty} /> : <ResourceFallback resource={resource} />)}
         </Column>

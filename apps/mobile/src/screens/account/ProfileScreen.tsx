@@ -32,7 +32,7 @@ function IdentityCard(): ReactNode {
   return (
     <HeroCard>
       <Row accessible gap="md">
-        <Avatar name={name} size={64} />
+        <Avatar name={name} size={64} isOnForest />
         <Column grow>
           <Text variant="title" color="inverse">
             {name}

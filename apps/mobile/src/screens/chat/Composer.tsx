@@ -6,7 +6,6 @@ import { InputBox, LengthCounter } from '../../components/forms';
 import { sizes, spacing } from '../../theme';
 
 const COUNTER_FROM_FRACTION = 0.8;
-const INPUT_LINE_HEIGHT = 20;
 
 interface ComposerProps {
   label: string;
@@ -29,7 +28,7 @@ export function Composer({
   onSend,
 }: ComposerProps): ReactNode {
   const { length } = text.trim();
-  const emptyHeight = INPUT_LINE_HEIGHT * useWindowDimensions().fontScale + 2 * spacing.md;
+  const emptyHeight = sizes.inputLine * useWindowDimensions().fontScale + 2 * spacing.md;
   return (
     <StickyBar>
       <Column grow gap="xs">

@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   photo: { aspectRatio: 1.2, marginBottom: spacing.xs, borderRadius: radii.small },
   cell: { paddingVertical: spacing.sm, borderRadius: radii.badge, backgroundColor: colors.page },
   bestCell: { backgroundColor: colors.primaryTint },
-  bestMark: { position: 'absolute', top: -5, right: -2 },
+  bestMark: { position: 'absolute', bottom: -4, right: -2 },
 });

@@ -99,7 +99,7 @@ export function DepartureCalendar({
 const styles = StyleSheet.create({
   // The negative margin makes seven 44-point columns fit a 360-point screen.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.sm },
-  range: { width: '100%', marginBottom: spacing.sm },
+  range: { width: '100%', marginTop: -spacing.sm, marginBottom: spacing.md },
   column: { width: '14.28%', minWidth: 0 },
   day: {
     minHeight: 48,

@@ -23,7 +23,7 @@ export function ListingCard({ listing, width }: { listing: Listing; width?: numb
             {joinFacts(t(`region.${listing.region}`), formatLength(listing))}
           </Text>
           <Row wrap gap="xxs" justify="space-between" style={styles.footer}>
-            <Text variant="heading" color="primary">
+            <Text variant="strong" color="primary">
               {formatMoney(listing.pricePaisa)}
             </Text>
             <Rating {...listing} />

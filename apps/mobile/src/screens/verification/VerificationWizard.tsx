@@ -1,4 +1,4 @@
-import { businessDetailsSchema, type BusinessDetails } from '@goreto/core';
+import { businessDetailsSchema, formatPhone, type BusinessDetails } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Banner, Card } from '../../components';
@@ -37,7 +37,7 @@ export function VerificationWizard({ details, onSubmitted }: VerificationWizardP
   const form = useActionForm({
     schema: businessDetailsSchema,
     defaultValues: draftStore.getValue() ??
-      details ?? { ...BLANK_DETAILS, phone: user.phone ?? '' },
+      details ?? { ...BLANK_DETAILS, phone: user.phone ? formatPhone(user.phone) : '' },
     onChange: (values) => draftStore.update(() => values),
     async onSubmit(values) {
       await callAction('account.submitVerification', values);
