@@ -2,9 +2,15 @@ import { addCalendarDays, toNepalDate } from '@goreto/core';
 import { require as requireTypeScript } from 'tsx/cjs/api';
 import { test as baseTest } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+import { emulateFontScale } from './emulateFontScale';
 
-/** The same tour runs in each project's language, with `texts` as its catalogue. */
+/** The same tour runs in each project's language and text size. */
 const test = baseTest.extend({
+  fontScale: [1, { option: true }],
+  app: async ({ app, fontScale }, provide) => {
+    if (fontScale !== 1) await emulateFontScale(app.page, fontScale);
+    await provide(app);
+  },
   texts: ({ locale }, provide) =>
     provide(
       requireTypeScript(`../../apps/mobile/src/locales/${locale.slice(0, 2)}`, import.meta.url)
@@ -60,6 +66,7 @@ test('finding a trip', async ({ app, texts }) => {
   }
   await captureScreen(app, 'listing');
   await captureScreen(app, 'listing-weather', texts.departures.title);
+  await captureScreen(app, 'listing-route', texts.listings.route);
   await captureScreen(app, 'listing-ascent', texts.ascent.title);
   await captureScreen(app, 'listing-reviews', texts.reviews.title);
   await app.press(texts.alerts.set);
@@ -72,6 +79,7 @@ test('finding a trip', async ({ app, texts }) => {
   await app.blockBackend();
   await app.openPath('home');
   await captureScreen(app, 'home-offline', texts.common.offlineTitle);
+  await captureScreen(app, 'home-offline-listings', texts.home.regions);
   await app.openPath('listings/rara-lake-trek');
   await captureScreen(app, 'listing-offline', texts.common.offlineTitle);
 });
