@@ -1,6 +1,7 @@
 // Grants or removes the admin role, with the project's Application Default Credentials.
 import { parseArgs } from 'node:util';
 import { setRole } from '@goreto/backend/accounts/setRole';
+import { runAudited } from '@goreto/backend/actions/runAudited';
 import { createCollections } from '@goreto/backend/database/collections';
 import { parsePhone } from '@goreto/core';
 import { initializeApp } from 'firebase-admin/app';
@@ -38,5 +39,9 @@ const ordinaryRole = (await collections.operators.doc(account.uid).get()).exists
   ? 'operator'
   : 'traveller';
 const role = command === 'grant' ? 'admin' : ordinaryRole;
-await setRole({ auth, collections }, account.uid, role);
+await runAudited(
+  { clock: Date, collections },
+  { action: `script.${command}`, adminId: account.uid, input: {} },
+  () => setRole({ auth, collections }, account.uid, role),
+);
 console.log(`User ${account.uid} now has the role ${role}.`);

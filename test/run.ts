@@ -21,6 +21,7 @@ const SUITES = {
   app: (_config, args) => runCommand('jest', args, { cwd: resolveFromRoot('apps/mobile') }),
   journeys: (config, args) =>
     runInBrowser(config, [serveAppExport], [...args, '--project=journeys']),
+  record: (config) => runInBrowser(config, [serveAppExport], ['--project=record']),
   staff: (config, args) => runInBrowser(config, [serveStaffExport], [...args, '--project=staff']),
   screens: (config, args) =>
     runInBrowser(

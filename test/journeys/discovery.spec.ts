@@ -140,3 +140,11 @@ test('Compare marks the best of four treks and refuses a fifth', async ({ app })
     app.page.getByLabel('Mardi Himal Trek · NPR 15,500 · best in this row'),
   ).toBeVisible();
 });
+
+test('Home does not page through the catalogue while a linked page covers it', async ({ app }) => {
+  await app.signIn('bikash', 'listings/everest-base-camp-trek');
+  await app.expectText(/Sample forecast/);
+  const hiddenCards = app.page.getByTestId('listing-card').filter({ visible: false });
+  // One page of 12, and the recently viewed trek.
+  expect(await hiddenCards.count()).toBeLessThanOrEqual(13);
+});

@@ -64,6 +64,13 @@ test('an account is erased before its deadline', async ({ site, stack }) => {
   expect(await stack.listRecords('users', { id: userId })).toEqual([]);
 });
 
+test("an operator's request shows its unpaid earnings", async ({ site, stack }) => {
+  const { operatorId } = await stack.createBooking({ status: 'deposit_paid' });
+  await stack.callAction(operatorId, 'account.requestDeletion', {});
+  await site.signIn(`deletions/?id=${operatorId}`);
+  await site.expectText(/^NPR 20,000 has not been paid out/);
+});
+
 test('an account with a live booking is not erased early', async ({ site, stack }) => {
   const travellerId = await createDeletionRequest(stack, 'Tara Bista');
   await stack.createBooking({ travellerId });

@@ -3,8 +3,8 @@ import type { Context } from '../context';
 
 /** Logs an admin action before it runs, so that none can take effect unlogged. */
 export async function runAudited<Result>(
-  context: Context,
-  request: { action: ActionName; adminId: string; input: object },
+  context: Pick<Context, 'clock' | 'collections'>,
+  request: { action: ActionName | `script.${string}`; adminId: string; input: object },
   runHandler: () => Promise<Result>,
 ): Promise<Result> {
   const { action, adminId, input } = request;

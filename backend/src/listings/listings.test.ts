@@ -39,6 +39,33 @@ describe('saveListing', () => {
   });
 });
 
+describe('a listing that staff unpublished', () => {
+  async function setUpUnpublished() {
+    const { backend, listing, ...rest } = await setUp();
+    const adminId = await backend.createAccount({ role: 'admin' });
+    await backend.callAction(adminId, 'staff.unpublishListing', {
+      listingId: listing.id,
+      reason: 'The photos show another trek.',
+    });
+    return rest;
+  }
+
+  test('cannot be published as it is', async () => {
+    const { callAsOwner } = await setUpUnpublished();
+    await expect(
+      callAsOwner('catalogue.setListingStatus', { status: 'published' }),
+    ).rejects.toThrow('listing_needs_edit');
+  });
+
+  test('is released by an edit', async () => {
+    const { content, callAsOwner } = await setUpUnpublished();
+    expect(await callAsOwner('catalogue.saveListing', { content })).toMatchObject({
+      status: 'draft',
+      unpublishReason: null,
+    });
+  });
+});
+
 test.each([
   'saveListing',
   'setListingStatus',

@@ -18,11 +18,11 @@ export const setListingStatus: Handler<'catalogue.setListingStatus'> = (
     }
     const operator = await requireRecord(context.collections.operators.doc(user.id), transaction);
     if (operator.kycStatus !== 'verified') throw new ActionError('verification_required');
+    if (listing.unpublishReason !== null) throw new ActionError('listing_needs_edit');
     if (listing.photos.length === 0) throw new ActionError('photo_required');
     // Publishing again keeps the first date, or operators could jump to the top of "newest".
     transaction.update(reference, {
       status,
       publishedAt: listing.publishedAt ?? context.clock.now(),
-      unpublishReason: null,
     });
   });

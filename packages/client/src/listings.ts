@@ -6,7 +6,7 @@ import type { Observer, Page, PageCursor, Unsubscribe } from './firestore/types'
 import { createRecordWatcher, watchRecords } from './firestore/watch';
 import { createListingQueryRunner } from './search';
 
-const LISTING_PAGE_SIZE = 20;
+const LISTING_PAGE_SIZE = 12;
 
 export interface ListingFilter {
   operatorId?: string;

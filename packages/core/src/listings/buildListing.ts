@@ -10,7 +10,6 @@ type ListingIdentity = Pick<Listing, 'id' | 'operatorId' | 'operatorName'>;
 const NEW_LISTING_STATE = {
   status: 'draft',
   publishedAt: null,
-  unpublishReason: null,
   ratingAvg: 0,
   ratingCount: 0,
   ratingSum: 0,
@@ -52,6 +51,7 @@ export function buildListing(
     ...trekFields,
     pricePaisa,
     pastPrices,
+    unpublishReason: null,
     updatedAt: now,
   };
   return { ...listing, terms: buildSearchTerms(listing) };

@@ -8,6 +8,7 @@ export const LISTING_ERROR_CODES = [
   'days_out_of_range',
   'price_too_low',
   'photo_required',
+  'listing_needs_edit',
   'too_many_photos',
   'photo_invalid',
   'photo_too_large',

@@ -77,7 +77,7 @@ export interface Listing {
   ratingSum: number;
   /** The number of visible reviews with 1 star, 2 stars and so on. */
   ratingCounts: number[];
-  /** Why staff took the listing off sale. */
+  /** Why staff took the listing off sale. It blocks publishing until an edit clears it. */
   unpublishReason: string | null;
   /** What search queries match. */
   terms: string[];

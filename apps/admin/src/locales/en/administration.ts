@@ -33,6 +33,7 @@ export const audit = {
   started: 'Started',
   failed: 'Failed: {{cause}}',
   actions: {
+    script: { grant: 'Was made an admin', remove: 'Lost the admin role' },
     staff: {
       approveSubmission: 'Approve a business',
       rejectSubmission: 'Reject a submission',

@@ -104,7 +104,8 @@ export const forms = {
   unpublishListing: {
     label: 'Unpublish',
     title: 'Unpublish {{title}}?',
-    message: 'It goes off sale, and the operator sees your reason. Existing bookings go ahead.',
+    message:
+      'It goes off sale. The operator sees your reason, and must edit it to publish it again. Existing bookings go ahead.',
     submit: 'Unpublish listing',
     done: 'The listing is unpublished.',
   },

@@ -84,6 +84,9 @@ export const deletions = {
   daysLeft_zero: 'Today',
   overdue: 'Overdue',
   erasing: 'Being erased',
+  unpaidEarnings:
+    '{{unpaidPaisa, money}} has not been paid out. Erasure deletes the payout account, so settle it first.',
+  openStatement: 'Open the statement',
   erased: 'Erased',
 };
 

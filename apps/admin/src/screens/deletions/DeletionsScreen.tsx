@@ -18,6 +18,7 @@ import { QueueTable } from '../../components/tables/QueueTable';
 import { RecordText, UserName } from '../../components/tables/RecordText';
 import { clearSelection } from '../../navigation/urlState';
 import { useServices } from '../../services';
+import { UnpaidEarningsBanner } from './UnpaidEarningsBanner';
 
 const URGENT_DAY_COUNT = 7;
 
@@ -80,7 +81,12 @@ export function DeletionsScreen(): ReactNode {
         collection="deletionRequests"
         isUndecided={({ state }) => state !== 'done'}
         title={t('deletions.dialogTitle')}
-        renderDetails={(request) => <RequestDetails request={request} />}
+        renderDetails={(request) => (
+          <>
+            <UnpaidEarningsBanner userId={request.id} />
+            <RequestDetails request={request} />
+          </>
+        )}
         renderActions={({ id }) => (
           <FormButton
             variant="danger"

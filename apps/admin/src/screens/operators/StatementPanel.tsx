@@ -8,9 +8,9 @@ import { Field } from '../../components/forms/Field';
 import { FormButton } from '../../components/forms/FormButton';
 import { TaskButton } from '../../components/forms/TaskButton';
 import { Panel } from '../../components/layout/Panel';
-import { useServerQuery } from '../../data/useServerQuery';
 import { useServices } from '../../services';
 import { exportStatement } from './exportStatement';
+import { useStatement } from './useStatement';
 
 /** Goreto funds vouchers, so a high share can mean that an operator books its own trips with them. */
 const MAX_USUAL_VOUCHER_PERCENT = 20;
@@ -77,9 +77,7 @@ function StatementSummary({
 }
 
 export function StatementPanel({ operator }: { operator: Operator }): ReactNode {
-  const resource = useServerQuery(['statement', operator.id], (client) =>
-    client.callAction('account.getStatement', { operatorId: operator.id }),
-  );
+  const resource = useStatement(operator.id);
   return (
     <Panel isCard title={t('operators.statement')}>
       <ResourceView resource={resource}>

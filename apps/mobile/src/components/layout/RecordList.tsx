@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { t } from 'i18next';
 import { Children, type ReactNode } from 'react';
@@ -25,6 +26,7 @@ export interface RecordListProps<Item> {
 /** A paged list that draws only visible rows, with its loading, empty, offline and failed states. */
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
   const { resource } = props;
+  const navigation = useNavigation();
   const refreshTask = useTask(() => resource.refresh());
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const items = resource.data ?? [];
@@ -57,7 +59,8 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
           )}
         </View>
       }
-      onEndReached={resource.loadMore}
+      // A list under a linked page has no layout yet, so it would reach its end again and again.
+      onEndReached={() => navigation.isFocused() && resource.loadMore?.()}
       onEndReachedThreshold={0.6}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

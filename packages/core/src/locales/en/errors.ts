@@ -83,6 +83,8 @@ export const errors = {
   max_altitude_too_low: 'This is lower than one of the nights on the route.',
   days_out_of_range: 'Enter a number from 1 to 60.',
   price_too_low: 'A price is at least NPR 100.',
+  listing_needs_edit:
+    'Goreto unpublished this listing. Edit it to fix the problem, then publish it.',
   photo_required: 'A published listing needs at least one photo.',
   too_many_photos: 'A listing has up to 10 photos.',
   photo_invalid: 'That file isn’t a photo that we can read. Choose another.',
