@@ -1,11 +1,11 @@
-import { captureScreen } from '../screens/captureScreen';
+import { saveScreenshot } from '../support/saveScreenshot';
 import { test } from './fixtures';
 import { seedPages } from './seedPages';
 
 async function captureBothThemes(site, name) {
   for (const colorScheme of ['light', 'dark']) {
     await site.page.emulateMedia({ colorScheme });
-    await captureScreen(site, `${name}-${colorScheme}`);
+    await saveScreenshot(site, `${name}-${colorScheme}`);
   }
 }
 
