@@ -11,6 +11,8 @@ function createProject(platform) {
   return {
     ...preset,
     testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    // Slow tests whose result does not depend on the platform run once, on Android.
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     testEnvironment: '<rootDir>/test/environment.js',
     transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions], ...preset.transform },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES})`],

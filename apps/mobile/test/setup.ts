@@ -3,6 +3,7 @@ import { configure } from '@testing-library/react-native';
 globalThis.fetch = globalThis.nodeFetch;
 configure({ asyncUtilTimeout: 20_000 });
 
+jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');
 jest.mock('expo-secure-store', () => require('./secureStoreDouble'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));

@@ -3,8 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { launchApp, openPage, press, scenario } from '../../../test/launchApp';
 
-jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');
-
 test('a date picked at 00:30 is stored as that day', async () => {
   const pickedDate = new Date(new Date().getFullYear() + 1, 2, 14, 0, 30);
   const listing = await scenario.createListing();
