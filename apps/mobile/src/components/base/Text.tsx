@@ -26,6 +26,11 @@ export function FontScaleLimit({ children }: { children: ReactNode }): ReactNode
   return <MaxFontScaleContext value={MAX_ROW_FONT_SCALE}>{children}</MaxFontScaleContext>;
 }
 
+/** For a modal, which would otherwise inherit the limit of the bar that opens it. */
+export function FullFontScale({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={undefined}>{children}</MaxFontScaleContext>;
+}
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;

@@ -8,6 +8,9 @@ import { Row } from '../base/Stack';
 import { Text } from '../base/Text';
 import { Field, type BoundFieldProps } from './Field';
 
+/** Keeps a whole international number visible on a 360-point screen. */
+const MAX_PHONE_FONT_SCALE = 1.7;
+
 interface InputBoxProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   icon?: IconName;
@@ -72,6 +75,7 @@ export function PhoneField<Values extends FieldValues>(props: TextFieldProps<Val
       icon="call-outline"
       inputMode="tel"
       autoComplete="tel"
+      maxFontSizeMultiplier={MAX_PHONE_FONT_SCALE}
       placeholder={t('common.phonePlaceholder')}
       {...props}
     />

@@ -93,6 +93,7 @@ export function Wizard<Values extends FieldValues>({
       <StickyBar>
         {stepIndex > 0 && (
           <Button
+            grow
             variant="neutral"
             label={t('common.previous')}
             onPress={() => setStepIndex(stepIndex - 1)}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '../../theme';
 import { IconButton } from '../base/IconButton';
 import { Row } from '../base/Stack';
-import { FontScaleLimit, Text } from '../base/Text';
+import { FontScaleLimit, Text, useIsLargeText } from '../base/Text';
 
 interface HeaderBarProps {
   left: ReactNode;
@@ -32,12 +32,13 @@ export function HeaderBar({ left, right, children }: HeaderBarProps): ReactNode 
 /** The header of a pushed page. */
 export function Header({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
   const navigation = useNavigation();
+  const lineCount = useIsLargeText() ? 2 : 1;
   return (
     <HeaderBar
       left={<IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
       right={actions}
     >
-      <Text variant="section" role="heading" numberOfLines={1}>
+      <Text variant="section" role="heading" align="center" numberOfLines={lineCount}>
         {title}
       </Text>
     </HeaderBar>

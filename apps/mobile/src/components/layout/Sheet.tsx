@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { IconButton } from '../base/IconButton';
 import { Row } from '../base/Stack';
-import { Text } from '../base/Text';
+import { FullFontScale, Text } from '../base/Text';
 import { ScrollBody } from './ScrollBody';
 
 interface SheetProps {
@@ -32,13 +32,15 @@ export function Sheet({ title, onClose, hasInput = false, children }: SheetProps
           onResponderRelease={onClose}
         />
         <View style={styles.sheet} onAccessibilityEscape={onClose}>
-          <Row style={styles.header}>
-            <Text variant="section" role="heading" grow>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </Row>
-          <ScrollBody style={styles.body}>{children}</ScrollBody>
+          <FullFontScale>
+            <Row style={styles.header}>
+              <Text variant="section" role="heading" grow>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+            <ScrollBody style={styles.body}>{children}</ScrollBody>
+          </FullFontScale>
         </View>
       </KeyboardAvoidingView>
     </Modal>

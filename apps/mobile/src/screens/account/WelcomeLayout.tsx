@@ -9,11 +9,14 @@ import { LanguageSwitch } from './LanguageSwitch';
 /** The height that the sign-in form needs. The drawing gets the rest. */
 const FORM_HEIGHT = 465;
 const MIN_DRAWING_HEIGHT = 150;
+const MAX_DRAWING_HEIGHT = 340;
 
 /** The frame of the screens before the app: the mark over a range, then a form. */
 export function WelcomeLayout({ children }: { children: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
-  const height = Math.max(useWindowDimensions().height - FORM_HEIGHT, top + MIN_DRAWING_HEIGHT);
+  const window = useWindowDimensions();
+  const freeHeight = Math.min(window.height - FORM_HEIGHT * window.fontScale, MAX_DRAWING_HEIGHT);
+  const height = Math.max(freeHeight, top + MIN_DRAWING_HEIGHT);
   return (
     <Page>
       <ScrollBody style={styles.body}>

@@ -38,7 +38,12 @@ export function DepartureCalendar({
 
   return (
     <View style={styles.grid}>
-      <Text variant="caption" align="center" style={styles.range}>
+      <Text
+        variant="caption"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.range}
+      >
         {formatBikramSambat(firstDate)} – {formatBikramSambat(dates.at(-1) ?? firstDate)}
       </Text>
       {WEEKDAY_NAMES[language].map((name) => (

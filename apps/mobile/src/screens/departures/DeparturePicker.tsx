@@ -7,9 +7,10 @@ import {
   type NepalDate,
 } from '@goreto/core';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
+import { Fragment, useState, type ReactNode } from 'react';
 import {
   Column,
+  Divider,
   Icon,
   IconButton,
   Pill,
@@ -119,12 +120,10 @@ export function DeparturePicker({ listing, onSelect }: DeparturePickerProps): Re
         <DepartureCalendar month={month} departures={departures} onSelect={selectDeparture} />
       ) : (
         departures.map((departure) => (
-          <DepartureRow
-            key={departure.id}
-            listing={listing}
-            departure={departure}
-            onSelect={selectDeparture}
-          />
+          <Fragment key={departure.id}>
+            <Divider />
+            <DepartureRow listing={listing} departure={departure} onSelect={selectDeparture} />
+          </Fragment>
         ))
       )}
     </Column>

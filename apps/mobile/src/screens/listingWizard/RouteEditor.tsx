@@ -2,14 +2,14 @@ import { LISTING_LIMITS, parseAltitude, type ListingFormValues } from '@goreto/c
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
-import { Card, Column, IconButton, Pill, Row } from '../../components';
+import { Card, Column, IconButton, Pill, Row, SplitRow, useIsLargeText } from '../../components';
 import { TextField } from '../../components/forms';
 import { AscentCard } from '../ascent/AscentCard';
 
 export function RouteEditor({ control }: { control: Control<ListingFormValues> }): ReactNode {
   const { fields, insert, remove } = useFieldArray({ control, name: 'route' });
   const route = useWatch({ control, name: 'route' });
+  const altitudeWidth = useIsLargeText() ? '100%' : '36%';
   const validDays = route.flatMap(({ place, sleepAltitudeM: text }) => {
     const sleepAltitudeM = parseAltitude(text);
     return sleepAltitudeM === null ? [] : { place, sleepAltitudeM };
@@ -39,24 +39,26 @@ export function RouteEditor({ control }: { control: Control<ListingFormValues> }
                   onPress={() => remove(index)}
                 />
               </Row>
-              <Row align="flex-start">
-                <Column grow>
-                  <TextField
-                    control={control}
-                    name={`route.${index}.place`}
-                    label={t('wizard.sleepAt')}
-                    autoCapitalize="words"
-                  />
-                </Column>
-                <Column style={styles.altitude}>
-                  <TextField
-                    control={control}
-                    name={`route.${index}.sleepAltitudeM`}
-                    label={t('wizard.altitude')}
-                    inputMode="numeric"
-                  />
-                </Column>
-              </Row>
+              <SplitRow
+                align="flex-start"
+                accessory={
+                  <Column style={{ width: altitudeWidth }}>
+                    <TextField
+                      control={control}
+                      name={`route.${index}.sleepAltitudeM`}
+                      label={t('wizard.altitude')}
+                      inputMode="numeric"
+                    />
+                  </Column>
+                }
+              >
+                <TextField
+                  control={control}
+                  name={`route.${index}.place`}
+                  label={t('wizard.sleepAt')}
+                  autoCapitalize="words"
+                />
+              </SplitRow>
             </Column>
           );
         })}
@@ -65,5 +67,3 @@ export function RouteEditor({ control }: { control: Control<ListingFormValues> }
     </>
   );
 }
-
-const styles = StyleSheet.create({ altitude: { width: '36%' } });
