@@ -20,6 +20,9 @@ const test = baseTest.extend({
 
 test.beforeAll(({ stack }) => stack.resetData('sample'));
 
+// After a lost session every path shows Sign-in, which would pass the checks in place of its screen.
+test.afterEach(({ app, texts }) => app.expectNoText(texts.account.google));
+
 async function capturePath(app, name, path) {
   await app.openPath(path);
   await captureScreen(app, name);

@@ -2,7 +2,8 @@ import { test as baseTest, expect } from '@playwright/test';
 import { connectToStack } from './connectToStack';
 
 /** Drives one page of the app. Screens under the top one stay in the DOM, so only visible matches count. */
-function createDriver(page, urls) {
+function createDriver(page, stack) {
+  const { urls } = stack;
   const findText = (text) =>
     page.getByText(text, { exact: true }).filter({ visible: true }).first();
   const findControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
@@ -19,9 +20,15 @@ function createDriver(page, urls) {
       expect(findText(label).locator('..')).toHaveText(`${label}${value}`),
     openPath: (path) => page.goto(`${urls.app}/${path}`),
 
+    /** Waits until the app has written `language` to the user's record. */
+    waitForLanguageSync: (userId, language) =>
+      expect.poll(() => stack.getRecord('users', userId)).toMatchObject({ language }),
+
     async signIn(userId, path) {
       await page.goto(`${urls.panel}/login/app/${userId}`);
       await expect(page.getByRole('tab').first()).toBeVisible();
+      const locale = await page.evaluate(() => navigator.language);
+      await this.waitForLanguageSync(userId, locale.slice(0, 2));
       if (path) await this.openPath(path);
     },
 
@@ -63,7 +70,7 @@ export const test = baseTest.extend({
       const page = await browser.newPage(contextOptions);
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       pages.push(page);
-      return createDriver(page, stack.urls);
+      return createDriver(page, stack);
     });
     await stack.standIns.wallet.setBehaviour({ paymentMode: 'complete', refundMode: 'complete' });
     await Promise.all(pages.map((page) => page.close()));
