@@ -66,3 +66,23 @@ test('signing out lasts across a restart', async ({ app }) => {
   await app.page.reload();
   await app.expectText('Sign in with Google');
 });
+
+test('a user is signed out when the account is erased', async ({ app, stack }) => {
+  const userId = await stack.createAccount();
+  await stack.callAction(userId, 'account.requestDeletion', {});
+  await app.signIn(userId);
+  await stack.callAction('admin', 'staff.completeDeletion', { userId });
+  await expect(app.findControl('Text me a code')).toBeVisible();
+});
+
+test('a user stays signed in when the record is briefly reported missing', async ({
+  app,
+  stack,
+}) => {
+  const user = await stack.getRecord('users', await stack.createAccount());
+  const reference = stack.context.collections.users.doc(user.id);
+  await app.signIn(user.id);
+  await Promise.all([app.page.waitForResponse(/accounts:lookup/), reference.delete()]);
+  await reference.set({ ...user, name: 'Dawa Sherpa' });
+  await app.expectText('Namaste, Dawa');
+});

@@ -27,8 +27,6 @@ function createDriver(page, stack) {
     async signIn(userId, path) {
       await page.goto(`${urls.panel}/login/app/${userId}`);
       await expect(page.getByRole('tab').first()).toBeVisible();
-      const locale = await page.evaluate(() => navigator.language);
-      await this.waitForLanguageSync(userId, locale.slice(0, 2));
       if (path) await this.openPath(path);
     },
 

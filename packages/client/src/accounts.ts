@@ -53,6 +53,11 @@ export function createAccountApi(auth: Auth, db: Firestore) {
       await auth.currentUser?.getIdToken(true).catch(throwActionError);
     },
 
+    /** The SDK signs out when a reload finds that the account is gone. */
+    async signOutIfErased(): Promise<void> {
+      await auth.currentUser?.reload().catch(() => undefined);
+    },
+
     signOut: (): Promise<void> => signOut(auth),
   };
 }

@@ -53,8 +53,9 @@ function watchUserRecord(client: GoretoClient, userId: string, suggestedName: st
   const unsubscribe = client.accounts.watchUser(userId, {
     async onData(user) {
       latestUser = user;
-      // The record of a signed-in user disappears only when the account is erased.
-      if (!user && getCurrentUserId() === userId) return client.accounts.signOut();
+      // Signing out deletes trip packs and queued messages, so Auth must confirm an erasure: the SDK
+      // also reports a record as missing when a write to it overtakes the first snapshot.
+      if (!user && getCurrentUserId() === userId) return client.accounts.signOutIfErased();
       if (!user) return setSession({ status: 'needsProfile', suggestedName });
       // A new role's screens need the new claim. After a failure the next snapshot tries again.
       await client.accounts.refreshRoleClaim(user.role).catch(() => undefined);
