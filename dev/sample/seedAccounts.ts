@@ -1,7 +1,6 @@
 import { buildUser } from '@goreto/backend/accounts/buildUser';
 import type { Context } from '@goreto/backend/context';
-import { getRegistrationKey } from '@goreto/backend/operators/getRegistrationKey';
-import { splitWords } from '@goreto/core';
+import { getRegistrationKey, splitWords } from '@goreto/core';
 import type { SampleAccount } from './accounts';
 import { createRandom } from './random';
 

@@ -1,6 +1,9 @@
 import { configure } from '@testing-library/react-native';
 
 globalThis.fetch = globalThis.nodeFetch;
+// Hermes lacks these.
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
 configure({ asyncUtilTimeout: 20_000 });
 
 jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');

@@ -1,12 +1,11 @@
-import type { Booking, Invoice, PaymentKind } from '@goreto/core';
+import { formatInvoiceNumber, type Booking, type Invoice, type PaymentKind } from '@goreto/core';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Context } from '../context';
 import { readRecords } from '../database/readRecords';
 import { deriveId } from '../security/hashes';
 
-function formatInvoiceNumber(operatorId: string, sequence: number): string {
-  const operatorPrefix = deriveId(operatorId).slice(0, 6).toUpperCase();
-  return `${operatorPrefix}-${String(sequence).padStart(5, '0')}`;
+function getOperatorPrefix(operatorId: string): string {
+  return deriveId(operatorId).slice(0, 6).toUpperCase();
 }
 
 /** Takes the operator's next number in the payment's own transaction, so numbers have no gaps. Reads, then writes. */
@@ -39,7 +38,7 @@ export async function createInvoice(
     totalPaisa,
     paidPaisa,
     bookingId: booking.id,
-    number: formatInvoiceNumber(operatorId, sequence),
+    number: formatInvoiceNumber(getOperatorPrefix(operatorId), sequence),
     pdfKey: `invoice_${id}`,
     issuedAt: context.clock.now(),
     title: booking.trip.title,

@@ -1,11 +1,16 @@
-import { ActionError, splitWords, type BusinessDetails, type Operator } from '@goreto/core';
+import {
+  getRegistrationKey,
+  ActionError,
+  splitWords,
+  type BusinessDetails,
+  type Operator,
+} from '@goreto/core';
 import { AggregateField } from 'firebase-admin/firestore';
 import type { Handler } from '../actions/types';
 import { queryLiveBookings } from '../bookings/cancelBooking';
 import type { Context } from '../context';
 import { readRecords } from '../database/readRecords';
 import { addNotice } from '../notices/addNotice';
-import { getRegistrationKey } from './getRegistrationKey';
 import { syncOperator } from './syncOperators';
 
 /** Applies the changes that `decide` returns, then updates the public profile, listings and bookings. */

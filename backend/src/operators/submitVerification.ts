@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { ActionError, splitWords } from '@goreto/core';
+import { getRegistrationKey, ActionError, splitWords } from '@goreto/core';
 import { setRole } from '../accounts/setRole';
 import type { Handler } from '../actions/types';
 import { assertUploadedBy } from '../files/fileStore';
-import { getRegistrationKey } from './getRegistrationKey';
 
 export const submitVerification: Handler<'account.submitVerification'> = async (
   context,

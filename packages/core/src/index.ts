@@ -5,6 +5,7 @@ export * from './chat/records';
 export * from './defineAction';
 export * from './fields';
 export * from './files';
+export * from './invoices/formatInvoiceNumber';
 export * from './invoices/records';
 export * from './ledger';
 export * from './listings';

@@ -1,8 +1,7 @@
 import type { GoretoClient } from '@goreto/client';
-import { parsePhone, splitWords, type Booking } from '@goreto/core';
+import { formatInvoiceNumber, parsePhone, splitWords, type Booking } from '@goreto/core';
 
 const INVOICE_NUMBER_PATTERN = /^([\dA-F]{6})(\d+)$/;
-const INVOICE_SEQUENCE_LENGTH = 5;
 
 /** Ignores case, spaces and dashes, and the leading zeros of an invoice's sequence number. */
 export function findBookings(
@@ -12,8 +11,6 @@ export function findBookings(
 ): Promise<Booking[]> {
   const reference = splitWords(text).join('').toUpperCase();
   const [, prefix, sequence] = INVOICE_NUMBER_PATTERN.exec(reference) ?? [];
-  const invoiceNumber = sequence
-    ? `${prefix}-${sequence.padStart(INVOICE_SEQUENCE_LENGTH, '0')}`
-    : null;
+  const invoiceNumber = prefix ? formatInvoiceNumber(prefix, Number(sequence)) : null;
   return client.staff.findBookings({ reference, invoiceNumber, phone: parsePhone(text) }, maxCount);
 }

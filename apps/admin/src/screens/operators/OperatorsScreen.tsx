@@ -1,5 +1,5 @@
 import type { GoretoClient } from '@goreto/client';
-import { parsePhone, splitWords, type Operator } from '@goreto/core';
+import { getRegistrationKey, parsePhone, splitWords, type Operator } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { SearchForm } from '../../components/forms/SearchForm';
@@ -23,7 +23,7 @@ function createColumns(): Column<Operator>[] {
 
 function findOperators(client: GoretoClient, text: string, maxCount: number): Promise<Operator[]> {
   const words = splitWords(text);
-  const terms = { words, registrationKey: words.join(''), phone: parsePhone(text) };
+  const terms = { words, registrationKey: getRegistrationKey(text), phone: parsePhone(text) };
   return client.staff.findOperators(terms, maxCount);
 }
 
