@@ -31,12 +31,18 @@ const SUITES = {
     ),
 };
 
-/** One pass of the screen tour, for its accessibility checks, shares the journeys' export. */
+/** Includes one pass of the screen tour, for its accessibility checks. */
 async function runAllSuites(config) {
-  await SUITES.server(config, []);
-  await SUITES.app(config, []);
-  await SUITES.journeys(config, ['--project=screens-360']);
-  await SUITES.staff(config, []);
+  // Server tests use emulator projects of their own, so they can run beside the app's tests.
+  await Promise.all([
+    SUITES.server(config, []).then(() => serveAppExport(config)),
+    SUITES.app(config, []).then(() => serveStaffExport(config)),
+  ]);
+  await runInBrowser(
+    config,
+    [],
+    ['--project=journeys', '--project=staff', '--project=screens-360'],
+  );
 }
 
 await runWithCleanup(async () => {

@@ -1,5 +1,6 @@
 // `npm test -- record` saves what this release stores, for test/journeys/storedData.spec.ts.
 import { awardPoints } from '@goreto/backend/rewards/awardPoints';
+import { runSweeps } from '@goreto/backend/runSweeps';
 import { getSampleListing } from '../../dev/sample/listings';
 import packageJson from '../../package.json' with { type: 'json' };
 import { expect, test } from '../support/fixtures';
@@ -44,6 +45,7 @@ async function createHistory(stack) {
     ['bikash', 'account.requestDeletion', {}],
   ];
   for (const call of calls) await stack.callAction(...call);
+  await runSweeps(stack.context);
   await stack.submitVerification('applicant');
   await stack.context.collections.tripPlans.doc('plan').set({
     id: 'plan',

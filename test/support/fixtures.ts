@@ -1,5 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { connectToStack } from './connectToStack';
+import { trackFirestoreChannels } from './trackFirestoreChannels';
+
+function announceConnectivity(isOnline) {
+  Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+  dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+}
 
 /** Drives one page of the app. Screens under the top one stay in the DOM, so only visible matches count. */
 function createDriver(page, stack) {
@@ -48,10 +54,11 @@ function createDriver(page, stack) {
         (route) => route.abort(),
       ),
 
+    /** Signals a reconnection with events, because `setOffline` would also cut the app's own files. */
     async unblockBackend() {
-      await page.context().setOffline(true);
+      await page.evaluate(announceConnectivity, false);
       await page.unrouteAll();
-      await page.context().setOffline(false);
+      await page.evaluate(announceConnectivity, true);
     },
   };
 }
@@ -64,14 +71,17 @@ export const test = baseTest.extend({
   openApp: async ({ browser, stack }, provide) => {
     const pages = [];
     const pageErrors = [];
+    const channelClosers = [];
     await provide(async (contextOptions) => {
       const page = await browser.newPage(contextOptions);
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       pages.push(page);
+      channelClosers.push(trackFirestoreChannels(page.context()));
       return createDriver(page, stack);
     });
     await stack.standIns.wallet.setBehaviour({ paymentMode: 'complete', refundMode: 'complete' });
     await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(channelClosers.map((closeChannels) => closeChannels()));
     expect(pageErrors).toEqual([]);
   },
 

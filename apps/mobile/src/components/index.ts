@@ -24,6 +24,7 @@ export * from './feedback/EmptyState';
 export * from './feedback/Placeholder';
 export * from './feedback/ProgressBar';
 export * from './feedback/ResourceView';
+export * from './layout/BelowFold';
 export * from './layout/Header';
 export * from './layout/Page';
 export * from './layout/Rail';

@@ -2,6 +2,7 @@ import { APP_LINK_PREFIX, type Listing } from '@goreto/core';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import {
+  BelowFold,
   Button,
   Column,
   Header,
@@ -74,14 +75,16 @@ export function ListingDetailScreen({ route, navigation }: PageProps<'ListingDet
             <ListingHeadline listing={listing} />
             <ListingActions listing={listing} />
             <OperatorCard listing={listing} />
-            <AboutCard listing={listing} />
-            <InclusionsCard trip={listing} />
-            <DeparturesCard listing={listing} onSelect={({ id }) => openBookingForm(id)} />
-            {listing.category === 'trek' && <WeatherCard listingId={listingId} />}
-            <RouteCard route={listing.route} />
-            <AscentCard route={listing.route} />
-            <ReviewsCard listing={listing} />
-            <SimilarListings listing={listing} />
+            <BelowFold>
+              <AboutCard listing={listing} />
+              <InclusionsCard trip={listing} />
+              <DeparturesCard listing={listing} onSelect={({ id }) => openBookingForm(id)} />
+              {listing.category === 'trek' && <WeatherCard listingId={listingId} />}
+              <RouteCard route={listing.route} />
+              <AscentCard route={listing.route} />
+              <ReviewsCard listing={listing} />
+              <SimilarListings listing={listing} />
+            </BelowFold>
           </>
         )}
       </ResourceBody>

@@ -2,6 +2,7 @@ import { countDaysBetween, type Booking } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import {
+  BelowFold,
   Button,
   Card,
   HeroCard,
@@ -54,18 +55,20 @@ function PackContents({ pack }: { pack: TripPack }): ReactNode {
           <Text color="onForest">{describeProgress(booking, dayIndex)}</Text>
         </HeroCard>
         <VoucherTicket booking={booking} />
-        <RouteCard route={trip.route} todayIndex={dayIndex} />
-        {trip.category === 'trek' && <ForecastCard forecast={pack.forecast} />}
-        <InclusionsCard trip={trip} />
-        <PackingCard pack={pack} />
-        <Card title={t('tripPack.emergency')} icon="warning">
-          {EMERGENCY_NUMBERS.map(([service, phone]) => (
-            <CallRow key={service} name={t(`tripPack.services.${service}`)} phone={phone} />
-          ))}
-        </Card>
-        <Card title={t('ascent.signsTitle')} icon="medkit">
-          <IllnessSigns />
-        </Card>
+        <BelowFold>
+          <RouteCard route={trip.route} todayIndex={dayIndex} />
+          {trip.category === 'trek' && <ForecastCard forecast={pack.forecast} />}
+          <InclusionsCard trip={trip} />
+          <PackingCard pack={pack} />
+          <Card title={t('tripPack.emergency')} icon="warning">
+            {EMERGENCY_NUMBERS.map(([service, phone]) => (
+              <CallRow key={service} name={t(`tripPack.services.${service}`)} phone={phone} />
+            ))}
+          </Card>
+          <Card title={t('ascent.signsTitle')} icon="medkit">
+            <IllnessSigns />
+          </Card>
+        </BelowFold>
       </ScrollBody>
       <StickyBar>
         <Button grow icon="share-social" label={t('tripPack.share')} onPress={shareTask.run} />
