@@ -8,7 +8,7 @@ import {
 import type { Handler } from '../actions/types';
 import { requireService, type Context } from '../context';
 import { logFailure } from '../logFailure';
-import { translate } from '../notices/translate';
+import { translateText } from '../notices/translateText';
 import { getNetworkPrefix } from '../security/getNetworkPrefix';
 import { areHashesEqual, computeKeyedHash, generateCode } from '../security/hashes';
 import { consumeQuota } from '../security/quotas';
@@ -46,7 +46,7 @@ export const sendCode: Handler<'account.sendCode'> = async (
   });
   const minutes = SIGN_IN_CODE_LIFETIME_MS / MINUTE_MS;
   try {
-    await sms.send(phone, translate(language ?? 'en', 'sms.signInCode', { code, minutes }));
+    await sms.send(phone, translateText(language ?? 'en', 'sms.signInCode', { code, minutes }));
   } catch (error) {
     logFailure('sms.send', error);
     throw new ActionError('sms_failed', { field: 'phone' });

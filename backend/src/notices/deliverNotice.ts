@@ -2,7 +2,7 @@ import { HOUR_MS, type DeliveryChannel, type Notice, type User } from '@goreto/c
 import type { Context } from '../context';
 import { logFailure } from '../logFailure';
 import { sendPush } from './sendPush';
-import { translate } from './translate';
+import { translateText } from './translateText';
 
 /** After this long a failed delivery is dropped. The notice itself stays in the app. */
 const RETRY_WINDOW_MS = HOUR_MS;
@@ -24,8 +24,8 @@ async function sendOnChannel(
   notice: Notice,
   user: User,
 ): Promise<void> {
-  const title = translate(user.language, `notices.${notice.key}.title`);
-  const body = translate(user.language, `notices.${notice.key}.body`, notice.values);
+  const title = translateText(user.language, `notices.${notice.key}.title`);
+  const body = translateText(user.language, `notices.${notice.key}.body`, notice.values);
   if (channel === 'push') await sendPush(context, user, { ...notice, title, body });
   else if (user.email) await context.mail?.send(user.email, title, body);
 }

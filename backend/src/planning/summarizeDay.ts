@@ -6,7 +6,7 @@ import {
   type PlanItem,
   type RegionId,
 } from '@goreto/core';
-import { translate } from '../notices/translate';
+import { translateText } from '../notices/translateText';
 import type { ChosenTrek } from './chooseTrek';
 
 export interface Itinerary {
@@ -23,8 +23,8 @@ export function summarizeDay(
   language: Language,
 ): string {
   const describe = (key: string, values: object = {}): string =>
-    translate(language, `planDay.${key}`, {
-      town: translate(language, `region.${town}`),
+    translateText(language, `planDay.${key}`, {
+      town: translateText(language, `region.${town}`),
       ...values,
     });
 

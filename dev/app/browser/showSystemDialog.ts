@@ -15,22 +15,22 @@ export function createButton(textContent: string, onclick: () => void): HTMLButt
 /** Stands in for a surface that the phone's system draws over the app. Resolves with null when closed. */
 export function showSystemDialog<Result>(
   title: string,
-  createContent: (finish: (result: Result) => void) => HTMLElement[],
+  createContent: (closeDialog: (result: Result) => void) => HTMLElement[],
 ): Promise<Result | null> {
   return new Promise((resolve) => {
     const dialog = createElement(
       'dialog',
-      { ariaLabel: title, oncancel: () => finish(null) },
+      { ariaLabel: title, oncancel: () => closeDialog(null) },
       'display: grid; gap: 8px; width: 100%; max-width: min(400px, 100% - 36px); padding: 10px; border: 0; border-radius: 14px; font: 15px Roboto, sans-serif',
     );
-    function finish(result: Result | null): void {
+    function closeDialog(result: Result | null): void {
       dialog.remove();
       resolve(result);
     }
     dialog.append(
       createElement('b', { textContent: title }),
-      ...createContent(finish),
-      createButton('Close', () => finish(null)),
+      ...createContent(closeDialog),
+      createButton('Close', () => closeDialog(null)),
     );
     document.body.append(dialog);
     dialog.showModal();

@@ -5,10 +5,10 @@ import type { StaffServices } from '../services';
 import { readSettings } from '../settings';
 import { StaffSite } from '../StaffSite';
 
-async function connect(): Promise<StaffServices> {
+async function loadServices(): Promise<StaffServices> {
   return (await import('../connectFirebase')).connectFirebase(readSettings());
 }
 
 export default function RootLayout({ children }: PropsWithChildren): ReactNode {
-  return <StaffSite connect={connect}>{children}</StaffSite>;
+  return <StaffSite connect={loadServices}>{children}</StaffSite>;
 }

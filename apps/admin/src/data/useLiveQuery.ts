@@ -25,12 +25,12 @@ export function useLiveQuery<Data>(
   );
   useEffect(() => startListener(), [key, retryCount]);
 
-  function retry(): void {
+  function restartListener(): void {
     setError(null);
     setRetryCount(retryCount + 1);
     void client.reconnect();
   }
-  return { data, error, retry };
+  return { data, error, retry: restartListener };
 }
 
 export function useLiveList<Item>(

@@ -8,7 +8,7 @@ import { createScreen } from './createScreen';
 const SignInScreen = createScreen('SignInScreen');
 const CreateProfileScreen = createScreen('CreateProfileScreen');
 
-async function reconnect(): Promise<void> {
+async function reconnectClient(): Promise<void> {
   await (await getClient()).reconnect();
 }
 
@@ -37,7 +37,7 @@ export function SessionGate(): ReactNode {
               resource={{
                 data: undefined,
                 error: session.error,
-                refresh: reconnect,
+                refresh: reconnectClient,
               }}
             />
           )}

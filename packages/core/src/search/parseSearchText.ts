@@ -5,7 +5,7 @@ import { isNegated } from './grammar/context';
 import { findLength, findMaxPricePaisa } from './grammar/interpretQuantities';
 import { isMarker, type Token } from './grammar/meanings';
 import { readQuantities } from './grammar/readQuantities';
-import { tokenize } from './grammar/tokenize';
+import { tokenizeText } from './grammar/tokenizeText';
 
 export const MAX_SEARCH_TEXT_LENGTH = 500;
 
@@ -76,7 +76,7 @@ function findDifficulty(tokens: Token[]): Pick<SearchFilters, 'difficulty' | 'ex
 
 /** Reads a sentence in English, Nepali or romanised Nepali. Filters that it lacks are absent. */
 export function parseSearchText(text: string): ParsedSearch {
-  const tokens = tokenize(text.slice(0, MAX_SEARCH_TEXT_LENGTH));
+  const tokens = tokenizeText(text.slice(0, MAX_SEARCH_TEXT_LENGTH));
   const quantities = readQuantities(tokens);
   const category = findCategory(tokens);
   const place = findPlace(tokens, category);

@@ -35,7 +35,7 @@ export function UploadBox({ queue, subject, hint, maxCount }: UploadBoxProps): R
         message={queue.error ? describeError(queue.error) : t('uploads.interrupted')}
       >
         <Row wrap>
-          <Button grow isCompact label={t('common.tryAgain')} onPress={queue.resume} />
+          <Button grow isCompact label={t('common.tryAgain')} onPress={queue.resumeUploads} />
           <Button
             grow
             isCompact

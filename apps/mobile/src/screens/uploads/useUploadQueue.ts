@@ -19,7 +19,7 @@ export interface UploadQueue {
   progress: number | null;
   error: unknown;
   addPhotos(source: PhotoSource, maxCount: number): Promise<void>;
-  resume(): Promise<void>;
+  resumeUploads(): Promise<void>;
   discardFirst(): Promise<void>;
 }
 
@@ -37,7 +37,7 @@ export function useUploadQueue({ name, upload, onUploaded }: UploadQueueOptions)
   const setUris = (uris: string[]): void =>
     store.update((queues) => ({ ...queues, [name]: uris.length > 0 ? uris : undefined }));
 
-  async function resume(): Promise<void> {
+  async function resumeUploads(): Promise<void> {
     setError(null);
     try {
       for (const uri of getUris()) {
@@ -59,14 +59,14 @@ export function useUploadQueue({ name, upload, onUploaded }: UploadQueueOptions)
     pendingUris: store.useValue()[name] ?? [],
     progress,
     error,
-    resume,
+    resumeUploads,
     async addPhotos(source, maxCount) {
       setUris((await pickPhotos(source, maxCount).catch(showErrorToast)) ?? []);
-      await resume();
+      await resumeUploads();
     },
     discardFirst() {
       setUris(getUris().slice(1));
-      return resume();
+      return resumeUploads();
     },
   };
 }

@@ -80,7 +80,7 @@ function readToken(words: string[]): Token {
     : { kind: 'unknown', text };
 }
 
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const words = listWords(text);
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {

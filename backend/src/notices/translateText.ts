@@ -7,6 +7,6 @@ const i18n = createInstance();
 configureI18n(i18n, sharedCatalogue);
 i18n.addResourceBundle('ne', 'translation', nepaliCatalogue);
 
-export function translate(language: Language, key: string, values: object = {}): string {
+export function translateText(language: Language, key: string, values: object = {}): string {
   return i18n.t(key, { lng: language, replace: values });
 }
