@@ -1,6 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { connectToStack } from './connectToStack';
-import { trackFirestoreChannels } from './trackFirestoreChannels';
 
 function announceConnectivity(isOnline) {
   Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
@@ -71,17 +70,14 @@ export const test = baseTest.extend({
   openApp: async ({ browser, stack }, provide) => {
     const pages = [];
     const pageErrors = [];
-    const channelClosers = [];
     await provide(async (contextOptions) => {
       const page = await browser.newPage(contextOptions);
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       pages.push(page);
-      channelClosers.push(trackFirestoreChannels(page.context()));
       return createDriver(page, stack);
     });
     await stack.standIns.wallet.setBehaviour({ paymentMode: 'complete', refundMode: 'complete' });
     await Promise.all(pages.map((page) => page.close()));
-    await Promise.all(channelClosers.map((closeChannels) => closeChannels()));
     expect(pageErrors).toEqual([]);
   },
 
