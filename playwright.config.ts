@@ -19,12 +19,13 @@ export default defineConfig<{ fontScale: number }>({
     launchOptions: getChromiumOptions(),
   },
   projects: [
+    // First, because listeners that closed pages leave in the emulator would slow its large seed.
+    { ...TOUR_PROJECT, name: 'screens-360', use: SMALL_PHONE },
     { name: 'record', testDir: 'test/storedData' },
     { name: 'journeys', testDir: 'test/journeys' },
     { ...STAFF_PROJECT, name: 'staff', testIgnore: 'screens.spec.ts' },
     { ...STAFF_PROJECT, name: 'screens-staff', testMatch: 'screens.spec.ts' },
     { ...TOUR_PROJECT, name: 'screens-390', use: { deviceScaleFactor: 2 } },
-    { ...TOUR_PROJECT, name: 'screens-360', use: SMALL_PHONE },
     { ...TOUR_PROJECT, name: 'screens-nepali', use: { ...SMALL_PHONE, locale: 'ne-NP' } },
     { ...TOUR_PROJECT, name: 'screens-large-text', use: { ...SMALL_PHONE, fontScale: 2 } },
   ],
