@@ -1,7 +1,13 @@
 import type { NepalDate } from '../dates/nepalDate';
 import { INCLUSION_KINDS, type Listing } from '../listings/records';
 import { getRequiredDifficulty, matchesFilters, type SearchFilters } from './filters';
-import { getFacetTerm, getFeatureTerm, getRouteTerm, getTitleTerm } from './searchTerms';
+import {
+  getFacetTerm,
+  getFeatureTerm,
+  getRouteTerm,
+  getTitleTerm,
+  listLengthTerms,
+} from './searchTerms';
 import { SORT_ORDERS, type SortOrder } from './sortOrders';
 
 type Cursor = (string | number | null)[];
@@ -28,14 +34,15 @@ export interface SearchRequest {
   maxReadCount?: number;
 }
 
-/** The term that is likely to match the fewest listings. */
-function selectTerm(filters: SearchFilters): string {
-  if (filters.routeId) return getRouteTerm(filters.routeId);
+/** The terms that are likely to match the fewest listings. */
+function selectTerms(filters: SearchFilters): string[] {
+  const { routeId, minDays, maxDays } = filters;
+  if (routeId) return [getRouteTerm(routeId)];
   const commonFeatures: readonly string[] = [...INCLUSION_KINDS, 'teahouse'];
   const rareFeature = filters.features?.find((feature) => !commonFeatures.includes(feature));
-  return rareFeature && !filters.region
-    ? getFeatureTerm(rareFeature)
-    : getFacetTerm({ ...filters, difficulty: getRequiredDifficulty(filters) });
+  if (rareFeature && !filters.region) return [getFeatureTerm(rareFeature)];
+  const facetTerm = getFacetTerm({ ...filters, difficulty: getRequiredDifficulty(filters) });
+  return minDays || maxDays ? listLengthTerms(facetTerm, minDays, maxDays) : [facetTerm];
 }
 
 /** With a budget, a price order lets the index skip everything above it. */
@@ -59,7 +66,7 @@ export async function searchListings(
     readCount += pageSize
   ) {
     const batch = await runQuery({
-      terms: [selectTerm(filters)],
+      terms: selectTerms(filters),
       sort,
       maxPricePaisa,
       cursor,
