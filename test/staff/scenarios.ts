@@ -3,29 +3,41 @@ import { lookUpPayment } from '@goreto/backend/payments/lookUpPayment';
 import { sendRefund } from '@goreto/backend/payments/sendRefunds';
 import { DAY_MS } from '@goreto/core';
 import { Scenario } from '../../dev/sample/Scenario';
+import type { RpcClient } from '../../dev/server/createRpcClient';
+import type { StandInWallet } from '../../dev/standIns/wallet';
 
-// Each function takes a stack or an in-process test backend.
+type Wallet = RpcClient['wallet'] | StandInWallet;
 
-function getWallet(scenario) {
-  return scenario.standIns?.wallet ?? scenario.wallet;
+/** A stack, or an in-process test backend. */
+type Backend = Scenario & ({ standIns: { wallet: Wallet } } | { wallet: Wallet });
+
+function getWallet(scenario: Backend) {
+  return 'standIns' in scenario ? scenario.standIns.wallet : scenario.wallet;
 }
 
 /** The stack's clock only moves forward, so old records are created with a clock of their own. */
-function createPastScenario(scenario, dayCount) {
+function createPastScenario(scenario: Backend, dayCount: number) {
   const clock = { now: () => scenario.context.clock.now() - dayCount * DAY_MS };
   return new Scenario({ ...scenario.context, clock }, getWallet(scenario));
 }
 
 /** A one-day trip that grosses NPR 100,000. By default its earnings have been released. */
 export async function createCompletedBooking(
-  scenario,
+  scenario: Backend,
   { daysAgo = 10, discountPaisa = 0, ...listingFields } = {},
 ) {
   const past = createPastScenario(scenario, daysAgo + 2);
   const listing = await past.createListing({ days: 1, ...listingFields });
   const departure = await past.createDeparture({ listing, daysAhead: 2 });
   const userId = await past.createAccount({ name: 'Maya Tamang' });
-  const voucher = { id: userId, userId, title: 'Reward', discountPaisa, bookingId: null };
+  const voucher = {
+    id: userId,
+    userId,
+    title: 'Reward',
+    discountPaisa,
+    bookingId: null,
+    createdAt: past.context.clock.now(),
+  };
   if (discountPaisa) await past.context.collections.vouchers.doc(voucher.id).set(voucher);
   const booking = await past.callAction(userId, 'bookings.create', {
     ...(await past.buildBookingInput(departure, 2, discountPaisa)),
@@ -36,7 +48,7 @@ export async function createCompletedBooking(
   return scenario.getRecord('bookings', booking.id);
 }
 
-export async function createProblem(scenario, description = 'The guide never came.') {
+export async function createProblem(scenario: Backend, description = 'The guide never came.') {
   const booking = await createCompletedBooking(scenario, { daysAgo: 2 });
   await scenario.callAction(booking.travellerId, 'bookings.reportProblem', {
     bookingId: booking.id,
@@ -45,7 +57,7 @@ export async function createProblem(scenario, description = 'The guide never cam
   return booking;
 }
 
-export async function createReview(scenario, text = 'Book with my cousin instead.') {
+export async function createReview(scenario: Backend, text = 'Book with my cousin instead.') {
   const { id, travellerId } = await createCompletedBooking(scenario);
   await scenario.callAction(travellerId, 'catalogue.saveReview', {
     bookingId: id,
@@ -55,7 +67,7 @@ export async function createReview(scenario, text = 'Book with my cousin instead
   return scenario.getRecord('reviews', id);
 }
 
-export async function createReport(scenario, reason, reviewText) {
+export async function createReport(scenario: Backend, reason: string, reviewText?: string) {
   const { id, operatorId } = await createReview(scenario, reviewText);
   await scenario.callAction(operatorId, 'catalogue.reportReview', { reviewId: id, reason });
   const [report] = await scenario.listRecords('reports', { subjectId: id });
@@ -63,9 +75,9 @@ export async function createReport(scenario, reason, reviewText) {
 }
 
 /** A refund of NPR 20,000 that the wallet refused. */
-export async function createStuckRefund(scenario) {
+export async function createStuckRefund(scenario: Backend) {
   const booking = await scenario.createBooking({ status: 'deposit_paid' });
-  const refundId = booking.credits[0].paymentId;
+  const refundId = booking.credits[0]?.paymentId ?? '';
   await scenario.callAction(booking.operatorId, 'bookings.decline', {
     bookingId: booking.id,
     reason: 'The pass is closed.',
@@ -77,7 +89,7 @@ export async function createStuckRefund(scenario) {
 }
 
 /** A balance payment that the wallet has left undecided for two days. */
-export async function createStuckPayment(scenario) {
+export async function createStuckPayment(scenario: Backend) {
   const past = createPastScenario(scenario, 2);
   const booking = await past.createBooking({ status: 'confirmed' });
   const payment = await past.startPayment(booking);
@@ -87,12 +99,12 @@ export async function createStuckPayment(scenario) {
 }
 
 /** The registration number is unique unless `details` sets one. */
-export async function createApplication(scenario, details = {}) {
+export async function createApplication(scenario: Backend, details = {}) {
   const userId = await scenario.createAccount({ name: 'Gita Majhi' });
   return scenario.submitVerification(userId, { registrationNo: userId, ...details });
 }
 
-export async function createDeletionRequest(scenario, name) {
+export async function createDeletionRequest(scenario: Backend, name: string) {
   const userId = await scenario.createAccount({ name });
   await scenario.callAction(userId, 'account.requestDeletion', {});
   return userId;
