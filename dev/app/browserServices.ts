@@ -1,5 +1,3 @@
-// Lets the icon library load its font in a browser.
-import 'expo-font';
 import type { AppServices } from '@goreto/mobile/src/services';
 import { takeLoginToken } from '../client/takeLoginToken';
 import { deriveUrls } from '../stack/addresses';

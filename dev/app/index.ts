@@ -1,5 +1,7 @@
 import { createApp } from '@goreto/mobile/src/createApp';
 import { registerRootComponent } from 'expo';
+import { useFonts } from 'expo-font';
+import { createElement, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type * as browser from './browserServices';
 import type * as phone from './phoneServices';
@@ -10,4 +12,14 @@ const services =
     ? (require('./browserServices') as typeof browser).createBrowserServices()
     : (require('./phoneServices') as typeof phone).createDevPhoneServices();
 
-registerRootComponent(createApp(services));
+const app = createElement(createApp(services));
+
+/** Loads the icon font that a native build links. Only a browser redraws text when a font arrives. */
+function DevRoot(): ReactNode {
+  const [isFontLoaded] = useFonts({
+    Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
+  });
+  return isFontLoaded || Platform.OS === 'web' ? app : null;
+}
+
+registerRootComponent(DevRoot);

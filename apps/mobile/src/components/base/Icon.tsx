@@ -1,4 +1,5 @@
-import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons';
+// The native build links the font. The default entry would ship a second copy as an asset.
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import type { ReactNode } from 'react';
 import { colors, radii, tones, type ColorName, type Tone } from '../../theme';
 import { Column } from './Stack';

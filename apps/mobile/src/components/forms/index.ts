@@ -1,4 +1,5 @@
 export * from './ChoiceField';
+export { createResolver } from './createResolver';
 export * from './DateTimeField';
 export * from './Field';
 export * from './FormBody';

@@ -1,5 +1,4 @@
 import { ActionError } from '@goreto/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent } from 'react';
 import {
   get,
@@ -11,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError } from '../../i18n/describeError';
+import { createResolver } from './createResolver';
 
 /** The `type` of a field error whose message is already translated. */
 export const TRANSLATED_ERROR_TYPE = 'translated';
@@ -34,7 +34,7 @@ export function useActionForm<Values extends FieldValues>(
   options: ActionFormOptions<Values>,
 ): ActionForm<Values> {
   const form = useForm<Values>({
-    resolver: zodResolver(options.schema, undefined, { raw: true }),
+    resolver: createResolver(options.schema),
     defaultValues: options.defaultValues,
   });
 

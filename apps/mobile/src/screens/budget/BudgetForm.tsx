@@ -7,12 +7,11 @@ import {
   type BudgetExtra,
   type PlanItem,
 } from '@goreto/core';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Card, Column, FactRow, ScrollBody, StickyBar } from '../../components';
-import { ChoiceField, StepperField, TextField } from '../../components/forms';
+import { ChoiceField, createResolver, StepperField, TextField } from '../../components/forms';
 import { formatMoney } from '../../i18n/format';
 import { BudgetBreakdown } from './BudgetBreakdown';
 import { budgetFormSchema, type BudgetFormValues } from './budgetSchema';
@@ -34,7 +33,7 @@ interface BudgetFormProps {
 export function BudgetForm({ items, initialDays, header }: BudgetFormProps): ReactNode {
   const form = useForm<BudgetFormValues>({
     mode: 'onChange',
-    resolver: zodResolver(budgetFormSchema, undefined, { raw: true }),
+    resolver: createResolver(budgetFormSchema),
     defaultValues: {
       travellers: 1,
       days: initialDays,
