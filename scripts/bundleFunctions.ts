@@ -10,6 +10,9 @@ const EXTERNAL_PACKAGES = Object.keys(backendPackage.dependencies).filter((name)
   /^(firebase-|pdfkit$|@expo-google-fonts\/)/.test(name),
 );
 
+/** Node parses this JSON file several times faster than the same data inlined as a literal. */
+const PHONE_METADATA = 'libphonenumber-js/max/metadata';
+
 function getBuildOptions(entryPath: string, outputDirectory: string): BuildOptions {
   return {
     absWorkingDir: ROOT_DIRECTORY,
@@ -19,7 +22,7 @@ function getBuildOptions(entryPath: string, outputDirectory: string): BuildOptio
     platform: 'node',
     format: 'cjs',
     target: 'node20',
-    external: EXTERNAL_PACKAGES,
+    external: [...EXTERNAL_PACKAGES, PHONE_METADATA],
     // `createRequire` takes a path as well as a URL.
     define: { 'import.meta.url': '__filename' },
   };
@@ -42,7 +45,10 @@ export async function bundleFunctions(
     main: 'index.js',
     engines: { node: '22' },
     dependencies: Object.fromEntries(
-      EXTERNAL_PACKAGES.map((name) => [name, lockedPackages[`node_modules/${name}`]?.version]),
+      [...EXTERNAL_PACKAGES, 'libphonenumber-js'].map((name) => [
+        name,
+        lockedPackages[`node_modules/${name}`]?.version,
+      ]),
     ),
   };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));

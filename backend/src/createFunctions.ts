@@ -1,10 +1,10 @@
-import { FUNCTIONS_REGION, type CallableName } from '@goreto/core';
+import { createLazyGetter, FUNCTIONS_REGION, type CallableName } from '@goreto/core';
 import { initializeApp } from 'firebase-admin/app';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { handleCallable } from './actions/handleCallable';
-import { createContext, type Context, type Services } from './context';
+import { createContext, type Services } from './context';
 import { createTriggerFunctions } from './createTriggerFunctions';
 import { serveFile } from './files/serveFile';
 import { serveWalletRequest } from './payments/serveWalletRequest';
@@ -28,8 +28,7 @@ export function createFunctions(
     ...options,
   });
   const app = initializeApp();
-  let context: Context | undefined;
-  const getContext = (): Context => (context ??= createContext(app, createServices()));
+  const getContext = createLazyGetter(() => createContext(app, createServices()));
   const createCallable = (name: CallableName): unknown =>
     onCall((request) => handleCallable(getContext(), name, request));
 

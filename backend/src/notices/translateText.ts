@@ -1,12 +1,15 @@
-import { configureI18n, type Language } from '@goreto/core';
+import { configureI18n, createLazyGetter, type Language } from '@goreto/core';
 import { sharedCatalogue } from '@goreto/core/locales/en';
 import { sharedCatalogue as nepaliCatalogue } from '@goreto/core/locales/ne';
 import { createInstance } from 'i18next';
 
-const i18n = createInstance();
-configureI18n(i18n, sharedCatalogue);
-i18n.addResourceBundle('ne', 'translation', nepaliCatalogue);
+const getI18n = createLazyGetter(() => {
+  const i18n = createInstance();
+  configureI18n(i18n, sharedCatalogue);
+  i18n.addResourceBundle('ne', 'translation', nepaliCatalogue);
+  return i18n;
+});
 
 export function translateText(language: Language, key: string, values: object = {}): string {
-  return i18n.t(key, { lng: language, replace: values });
+  return getI18n().t(key, { lng: language, replace: values });
 }

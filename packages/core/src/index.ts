@@ -2,6 +2,7 @@ export * from './accounts/actions';
 export * from './actions';
 export * from './bookings';
 export * from './chat/records';
+export * from './createLazyGetter';
 export * from './defineAction';
 export * from './fields';
 export * from './files';

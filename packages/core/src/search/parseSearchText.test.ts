@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { MEANINGS_BY_PHRASE } from './grammar/lexicon';
+import { getLexicon } from './grammar/lexicon';
 import { MAX_SEARCH_TEXT_LENGTH, parseSearchText } from './parseSearchText';
 
 function parseFilters(text) {
@@ -67,7 +67,7 @@ test.each([
 
 test('any text up to the limit gives sane filters', () => {
   const word = fc.oneof(
-    fc.constantFrom(...MEANINGS_BY_PHRASE.keys()),
+    fc.constantFrom(...getLexicon().meaningsByPhrase.keys()),
     fc.nat().map(String),
     fc.string({ unit: 'binary' }),
   );

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { formatMonthName } from '../../dates/formatDate';
 import { toAsciiDigits } from '../../text/normalizeText';
-import { CORRECTION_TARGETS, KNOWN_WORDS, MEANINGS_BY_PHRASE } from './lexicon';
+import { getLexicon } from './lexicon';
 import type { Token } from './meanings';
 
 const MAX_PHRASE_WORDS = 4;
@@ -28,7 +28,7 @@ function normalizeSentence(text: string): string {
 }
 
 function splitPostpositions(word: string): string[] | null {
-  if (KNOWN_WORDS.has(word)) return [word];
+  if (getLexicon().knownWords.has(word)) return [word];
   const [, stem, postposition = ''] = POSTPOSITION_PATTERN.exec(word) ?? [];
   const stemWords = stem ? splitPostpositions(stem) : null;
   return stemWords && [...stemWords, postposition];
@@ -41,7 +41,7 @@ function sortLetters(word: string): string {
 function correctSpelling(word: string): string {
   if (word.length < 5) return word;
   let closest = { word, editCount: Infinity };
-  for (const target of CORRECTION_TARGETS) {
+  for (const target of getLexicon().correctionTargets) {
     if (target[0] !== word[0]) continue;
     const editCount = distance(word, target);
     // Two swapped letters count as two edits.
@@ -56,7 +56,7 @@ function correctSpelling(word: string): string {
 function listWords(text: string): string[] {
   const words = normalizeSentence(text).match(WORD_PATTERN) ?? [];
   const isQuantity = (word = ''): boolean =>
-    /^(\d|rs$|npr$)/.test(word) || MEANINGS_BY_PHRASE.get(word)?.kind === 'number';
+    /^(\d|rs$|npr$)/.test(word) || getLexicon().meaningsByPhrase.get(word)?.kind === 'number';
   return (
     words
       // A hyphen matters in "5-7 days", and not in "7-day" or "tea-house".
@@ -71,7 +71,7 @@ function listWords(text: string): string[] {
 function readToken(words: string[]): Token {
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     const text = words.slice(0, wordCount).join(' ');
-    const meaning = MEANINGS_BY_PHRASE.get(text);
+    const meaning = getLexicon().meaningsByPhrase.get(text);
     if (meaning) return { ...meaning, text };
   }
   const [text = ''] = words;
