@@ -14,6 +14,7 @@ import { saveBooking } from '../bookings/saveBooking';
 import type { Context } from '../context';
 import { requireRecord } from '../database/readRecords';
 
+/** Repeating the open report changes nothing. */
 export const reportProblem: Handler<'bookings.reportProblem'> = (
   context,
   { bookingId: id, description },
@@ -22,9 +23,13 @@ export const reportProblem: Handler<'bookings.reportProblem'> = (
   context.db.runTransaction(async (transaction) => {
     const booking = await requireTravellerBooking(context, transaction, id, caller.id);
     const { travellerId, operatorId, reference, trip } = booking;
+    const problemReference = context.collections.problems.doc(id);
+    const stored = booking.problemState && (await requireRecord(problemReference, transaction));
+    if (stored?.state === 'open' && stored.description === description) return;
+
     const createdAt = context.clock.now();
     if (!canReportProblem(booking, createdAt)) throw new ActionError('problem_not_allowed');
-    transaction.create(context.collections.problems.doc(id), {
+    transaction.create(problemReference, {
       id,
       travellerId,
       operatorId,

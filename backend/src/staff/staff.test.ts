@@ -83,6 +83,15 @@ describe('the overview', () => {
 });
 
 describe('a problem', () => {
+  test('is recorded once when its report is repeated', async () => {
+    const { backend } = await setUp();
+    const description = 'The guide never came.';
+    const { id, travellerId } = await createProblem(backend, description);
+    await backend.callAction(travellerId, 'bookings.reportProblem', { bookingId: id, description });
+    expect(await backend.listRecords('notices', { key: 'operator.problem_reported' })).toHaveLength(
+      1,
+    );
+  });
   test('cannot be reported on the fourth day after the trip', async () => {
     const { backend } = await setUp();
     const { id, travellerId } = await createCompletedBooking(backend, { daysAgo: 4 });

@@ -23,7 +23,7 @@ interface Connection {
 /** Everything that a front end asks of the backend. Every failure is an `ActionError`. */
 export function createClient({ auth, db, functionsUrl }: Connection) {
   return {
-    callAction: createActionCaller(auth.app, functionsUrl),
+    callAction: createActionCaller(auth, functionsUrl),
     uploadFile: createFileUploader(auth, functionsUrl),
     accounts: createAccountApi(auth, db),
     bookings: createBookingQueries(db),
