@@ -1,6 +1,7 @@
 import { holdsSeats, type CollectionName, type RecordOf } from '@goreto/core';
 import { handleNewMessage } from './chat/handleNewMessage';
 import type { Context } from './context';
+import { prerenderInvoicePdf } from './invoices/storeInvoicePdf';
 import { handleSeatChange } from './listings/handleSeatChange';
 import { updateRegionSummary } from './listings/updateRegionSummary';
 import { deliverNotice } from './notices/deliverNotice';
@@ -29,6 +30,8 @@ export const TRIGGERS: { [Name in CollectionName]?: Trigger<RecordOf<Name>> } = 
       if (holdsSeats(after) !== holdsSeats(before) || after.status === 'deposit_paid') {
         await handleSeatChange(context, after);
       }
+      for (const { id } of after.invoices.slice(before.invoices.length))
+        await prerenderInvoicePdf(context, id);
     },
   },
 

@@ -2,8 +2,11 @@ import { MINUTE_MS } from '@goreto/core';
 import { expect, test } from 'vitest';
 import { createTestBackend } from '../../../test/support/createTestBackend';
 import { readPdfText } from '../../../test/support/readPdfText';
+import { eraseUser } from '../deletion/eraseUser';
 import { hasValidSignature } from '../files/signedUrls';
+import { TRIGGERS } from '../triggers';
 import { renderInvoice } from './renderInvoice';
+import { ensureInvoicePdf } from './storeInvoicePdf';
 
 async function setUp(name = 'Asha Karki') {
   const backend = createTestBackend();
@@ -68,4 +71,22 @@ test.each(['श्रीकृष्ण क्षेत्री', 'Zoë Müller
 test('a script with no font does not stop the invoice', async () => {
   const { invoice } = await setUp('王小明 🏔');
   expect(await readPdfText(await renderInvoice(invoice))).toContain(invoice.number);
+});
+
+test('the bookings trigger stores the PDF of a new invoice', async () => {
+  const { backend, invoice } = await setUp();
+  const booking = await backend.getRecord('bookings', invoice.bookingId);
+  await TRIGGERS.bookings.run(backend.context, booking, { ...booking, invoices: [] });
+  const { bytes } = await backend.getRecord('files', invoice.pdfKey);
+  expect(await readPdfText(bytes)).toContain(invoice.number);
+});
+
+test('an erasure during the rendering leaves no name in the PDF', async () => {
+  const { backend, invoice } = await setUp('Sabitri Pokharel');
+  await backend.callAction(invoice.travellerId, 'account.requestDeletion', {});
+  await eraseUser(backend.context, invoice.travellerId);
+  await ensureInvoicePdf(backend.context, invoice);
+  const text = await readPdfText((await backend.getRecord('files', invoice.pdfKey)).bytes);
+  expect(text).toContain('Deleted account');
+  expect(text).not.toContain('Sabitri');
 });

@@ -1,11 +1,10 @@
 import { ActionError } from '@goreto/core';
 import type { Handler } from '../actions/types';
 import { requireRecord } from '../database/readRecords';
-import { readFileInfos, saveFile } from '../files/fileStore';
 import { createSignedUrl } from '../files/signedUrls';
-import { renderInvoice } from './renderInvoice';
+import { ensureInvoicePdf } from './storeInvoicePdf';
 
-/** Renders and stores the PDF on first use, and returns an expiring link to it. */
+/** Returns an expiring link to the invoice's PDF. */
 export const issueInvoice: Handler<'bookings.issueInvoice'> = async (
   context,
   { invoiceId },
@@ -16,16 +15,6 @@ export const issueInvoice: Handler<'bookings.issueInvoice'> = async (
     [invoice.travellerId, invoice.operatorId].includes(user.id) || user.role === 'admin';
   if (!isEntitled) throw new ActionError('not_found');
 
-  const [storedFile] = await readFileInfos(context, [invoice.pdfKey]);
-  if (!storedFile) {
-    const bytes = await renderInvoice(invoice);
-    await saveFile(context, invoice.pdfKey, {
-      ownerId: invoice.travellerId,
-      namedUserIds: [invoice.operatorId],
-      contentType: 'application/pdf',
-      isPublic: false,
-      bytes,
-    });
-  }
+  await ensureInvoicePdf(context, invoice);
   return { url: createSignedUrl(context, invoice.pdfKey) };
 };
