@@ -1,4 +1,5 @@
 import {
+  ActionError,
   getDefaultSort,
   MAX_CITED_LISTINGS,
   parseSearchText,
@@ -47,7 +48,7 @@ async function retrieveListings(
   const { filters, titleWords, excludedIds } = followUp;
   const runQuery = createListingQueryRunner(context);
   const today = toNepalDate(context.clock.now());
-  const [titleMatches, { items }] = await Promise.all([
+  const [titleMatches, { items, nextCursor }] = await Promise.all([
     searchTitles(runQuery, titleWords, filters, today),
     searchListings(runQuery, {
       filters,
@@ -56,8 +57,12 @@ async function retrieveListings(
       ...SEARCH_READ_LIMIT,
     }),
   ]);
-  const listings = uniqueBy([...titleMatches, ...items], ({ id }) => id);
-  return listings.filter(({ id }) => !excludedIds.includes(id)).slice(0, MAX_CITED_LISTINGS);
+  const listings = uniqueBy([...titleMatches, ...items], ({ id }) => id).filter(
+    ({ id }) => !excludedIds.includes(id),
+  );
+  // A listing beyond the read limit may match, so "nothing fits" could be false.
+  if (listings.length === 0 && nextCursor) throw new ActionError('question_too_broad');
+  return listings.slice(0, MAX_CITED_LISTINGS);
 }
 
 export const askAssistant: Handler<'planning.askAssistant'> = async (context, input, user) => {

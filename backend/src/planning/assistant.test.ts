@@ -122,3 +122,10 @@ test('the advisor still ranks treks when the model fails', async () => {
     modelError: { code: 'assistant_unavailable' },
   });
 });
+
+test('asks for a narrower question when a match could lie beyond the read limit', async () => {
+  const { backend, ask } = await setUp();
+  const operatorId = await backend.createOperator();
+  await Promise.all(Array.from({ length: 48 }, () => backend.createListing({ operatorId })));
+  await expect(ask(['A trek in August?'])).rejects.toThrow('question_too_broad');
+});

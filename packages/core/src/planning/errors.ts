@@ -4,4 +4,5 @@ export const PLANNING_ERROR_CODES = [
   'trip_too_long',
   'budget_too_low',
   'nothing_to_plan',
+  'question_too_broad',
 ] as const;

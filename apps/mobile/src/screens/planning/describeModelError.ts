@@ -2,9 +2,9 @@ import { hasErrorCode } from '@goreto/core';
 import { t } from 'i18next';
 import { describeError } from '../../i18n/describeError';
 
-/** At the hourly limit the message says when to come back. Any other failure reads the same. */
+/** A refusal that the user can act on says how. Any other failure reads the same. */
 export function describeModelError(error: unknown): string {
-  return hasErrorCode(error, 'rate_limited')
+  return hasErrorCode(error, 'rate_limited') || hasErrorCode(error, 'question_too_broad')
     ? describeError(error)
     : t('errors.assistant_unavailable');
 }

@@ -105,6 +105,8 @@ export const errors = {
   trip_too_long: 'A plan covers up to 60 days.',
   budget_too_low:
     'Nothing there costs less than {{minPricePaisa, money}} per person. Raise the budget.',
+  question_too_broad:
+    'There are too many listings to check for that. Name a place, a kind of trip or a number of days.',
   nothing_to_plan:
     'Nothing on sale there fits those days. Try more days, other interests or another place.',
 
