@@ -20,6 +20,7 @@ const BATCH_SIZE = 200;
 export async function notifyWaitlist(context: Context, departureId: string): Promise<void> {
   const { departures, listings, waitlistEntries } = context.collections;
   const departure = await requireRecord(departures.doc(departureId));
+  if (countSeatsLeft(departure) === 0) return;
   const listing = await requireRecord(listings.doc(departure.listingId));
   if (findSaleError(listing, departure, 1, context.clock.now())) return;
 
