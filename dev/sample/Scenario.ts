@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { runAction } from '@goreto/backend/actions/runAction';
-import type { Context } from '@goreto/backend/context';
+import type { Context, Services } from '@goreto/backend/context';
 import { queryRecords, requireRecord } from '@goreto/backend/database/readRecords';
 import {
   addCalendarDays,
@@ -49,6 +49,16 @@ export class Scenario {
     readonly context: Context,
     private readonly payer: Payer,
   ) {}
+
+  /** A scenario on the same data, with some services replaced. */
+  replaceServices(services: Partial<Services>): Scenario {
+    return new Scenario({ ...this.context, ...services }, this.payer);
+  }
+
+  /** A scenario whose clock runs `durationMs` behind, for creating old records. */
+  rewindClock(durationMs: number): Scenario {
+    return this.replaceServices({ clock: { now: () => this.context.clock.now() - durationMs } });
+  }
 
   callAction<Name extends ActionName>(
     userId: string | null,

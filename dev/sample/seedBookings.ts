@@ -1,9 +1,6 @@
 import { runSweeps } from '@goreto/backend/runSweeps';
-import type { Booking } from '@goreto/core';
+import { DAY_MS, type Booking } from '@goreto/core';
 import type { BookingStage, Scenario } from './Scenario';
-
-/** Returns a scenario whose clock is `dayCount` days behind. */
-export type CreatePastScenario = (dayCount: number) => Scenario;
 
 interface SampleBooking {
   travellerId: string;
@@ -25,9 +22,9 @@ export async function bookSample(
 }
 
 /** A booking in every status, between the traveller's and the operator's test logins. */
-export async function seedBookings(createPastScenario: CreatePastScenario): Promise<void> {
+export async function seedBookings(today: Scenario): Promise<void> {
   const travellerId = 'asha';
-  const [lastMonth, today] = [createPastScenario(40), createPastScenario(0)];
+  const lastMonth = today.rewindClock(40 * DAY_MS);
   await bookSample(lastMonth, {
     travellerId,
     listingId: 'langtang-comfort-trek',

@@ -1,5 +1,4 @@
 import type { Context } from '@goreto/backend/context';
-import { DAY_MS } from '@goreto/core';
 import { createRpcClient } from '../server/createRpcClient';
 import { getUrls } from '../stack/addresses';
 import { readStackConfig } from '../stack/environment';
@@ -7,7 +6,7 @@ import { runWithoutTriggers } from '../stack/runWithoutTriggers';
 import { BASE_ACCOUNTS, OTHER_OPERATORS } from './accounts';
 import { Scenario } from './Scenario';
 import { seedAccount } from './seedAccounts';
-import { seedBookings, type CreatePastScenario } from './seedBookings';
+import { seedBookings } from './seedBookings';
 import { seedCatalogue } from './seedCatalogue';
 import { seedReviews } from './seedReviews';
 import { seedStaffRecords } from './seedStaffRecords';
@@ -18,16 +17,10 @@ export type DataSet = 'empty' | 'catalogue' | 'sample';
 
 async function seedActivity(context: Context): Promise<void> {
   const { wallet } = createRpcClient(getUrls(readStackConfig().basePort).panel);
-  const createPastScenario: CreatePastScenario = (dayCount) =>
-    new Scenario(
-      { ...context, clock: { now: () => context.clock.now() - dayCount * DAY_MS } },
-      wallet,
-    );
-  const today = createPastScenario(0);
-
-  await seedBookings(createPastScenario);
+  const today = new Scenario(context, wallet);
+  await seedBookings(today);
   await Promise.all([
-    seedReviews(createPastScenario),
+    seedReviews(today),
     seedThreads(today),
     seedStaffRecords(today),
     today.submitVerification('applicant'),

@@ -1,6 +1,8 @@
 import { applyDeadlines } from '@goreto/backend/bookings/applyDeadlines';
 import { awardPoints } from '@goreto/backend/rewards/awardPoints';
-import { bookSample, type CreatePastScenario } from './seedBookings';
+import { DAY_MS } from '@goreto/core';
+import type { Scenario } from './Scenario';
+import { bookSample } from './seedBookings';
 
 const REVIEWER_NAMES = ['Prakash Adhikari', 'Srijana Gurung', 'Tom Keller', 'Anjali Mehta'];
 
@@ -25,21 +27,20 @@ const SAMPLE_REVIEWS: [listingId: string, rating: number, text: string, reply?: 
 ];
 
 /** Each review comes from a booking that was paid and completed. */
-export async function seedReviews(createPastScenario: CreatePastScenario): Promise<void> {
-  const today = createPastScenario(0);
+export async function seedReviews(today: Scenario): Promise<void> {
   const reviewerIds = await Promise.all(
     REVIEWER_NAMES.map((name) => today.createAccount({ name })),
   );
   for (const [index, [listingId, rating, text, reply]] of SAMPLE_REVIEWS.entries()) {
     const travellerId = reviewerIds[index % reviewerIds.length] ?? '';
     const daysAgo = 18 + index * 3;
-    const booking = await bookSample(createPastScenario(daysAgo), {
+    const booking = await bookSample(today.rewindClock(daysAgo * DAY_MS), {
       travellerId,
       listingId,
       daysAhead: 2,
       status: 'fully_paid',
     });
-    const afterTrip = createPastScenario(daysAgo - 16);
+    const afterTrip = today.rewindClock((daysAgo - 16) * DAY_MS);
     await applyDeadlines(afterTrip.context);
     await afterTrip.callAction(travellerId, 'catalogue.saveReview', {
       bookingId: booking.id,

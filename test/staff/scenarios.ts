@@ -2,7 +2,7 @@ import { applyDeadlines } from '@goreto/backend/bookings/applyDeadlines';
 import { lookUpPayment } from '@goreto/backend/payments/lookUpPayment';
 import { sendRefund } from '@goreto/backend/payments/sendRefunds';
 import { DAY_MS } from '@goreto/core';
-import { Scenario } from '../../dev/sample/Scenario';
+import type { Scenario } from '../../dev/sample/Scenario';
 import type { RpcClient } from '../../dev/server/createRpcClient';
 import type { StandInWallet } from '../../dev/standIns/wallet';
 
@@ -15,18 +15,12 @@ function getWallet(scenario: Backend) {
   return 'standIns' in scenario ? scenario.standIns.wallet : scenario.wallet;
 }
 
-/** The stack's clock only moves forward, so old records are created with a clock of their own. */
-function createPastScenario(scenario: Backend, dayCount: number) {
-  const clock = { now: () => scenario.context.clock.now() - dayCount * DAY_MS };
-  return new Scenario({ ...scenario.context, clock }, getWallet(scenario));
-}
-
 /** A one-day trip that grosses NPR 100,000. By default its earnings have been released. */
 export async function createCompletedBooking(
   scenario: Backend,
   { daysAgo = 10, discountPaisa = 0, ...listingFields } = {},
 ) {
-  const past = createPastScenario(scenario, daysAgo + 2);
+  const past = scenario.rewindClock((daysAgo + 2) * DAY_MS);
   const listing = await past.createListing({ days: 1, ...listingFields });
   const departure = await past.createDeparture({ listing, daysAhead: 2 });
   const userId = await past.createAccount({ name: 'Maya Tamang' });
@@ -90,7 +84,7 @@ export async function createStuckRefund(scenario: Backend) {
 
 /** A balance payment that the wallet has left undecided for two days. */
 export async function createStuckPayment(scenario: Backend) {
-  const past = createPastScenario(scenario, 2);
+  const past = scenario.rewindClock(2 * DAY_MS);
   const booking = await past.createBooking({ status: 'confirmed' });
   const payment = await past.startPayment(booking);
   await past.finishPayment(payment, 'delay');
