@@ -10,8 +10,6 @@ import { findChromium } from './support/chromium';
 import { assertIndexesDeclared } from './support/indexUsage';
 
 async function runInBrowser(config, siteServers, args) {
-  if (!findChromium())
-    throw new SetupError('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   await Promise.all(siteServers.map((serveSite) => serveSite(config)));
   await runCommand('playwright', ['test', ...args]);
 }
@@ -52,6 +50,8 @@ await runWithCleanup(async () => {
       `Unknown suite "${suiteName}": use one of ${Object.keys(SUITES).join(', ')}.`,
     );
   }
+  if (suiteName !== 'server' && suiteName !== 'app' && !findChromium())
+    throw new SetupError('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
   const { config } = await startTemporaryStack('test');
   await (suiteName ? SUITES[suiteName](config, args) : runAllSuites(config));
   await assertIndexesDeclared({ allowsEmptyReport: Boolean(suiteName) });
