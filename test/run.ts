@@ -52,6 +52,8 @@ await runWithCleanup(async () => {
   }
   if (suiteName !== 'server' && suiteName !== 'app' && !findChromium())
     throw new SetupError('Chromium is not on PATH: install it, or set CHROMIUM_PATH.');
+  // The JVM's optimising compiler would take half of the Firestore emulator's processor time.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1';
   const { config } = await startTemporaryStack('test');
   await (suiteName ? SUITES[suiteName](config, args) : runAllSuites(config));
   await assertIndexesDeclared({ allowsEmptyReport: Boolean(suiteName) });

@@ -1,5 +1,5 @@
 const UNTRANSPILED_PACKAGES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|firebase|@firebase|csv-stringify';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|csv-stringify';
 
 function createProject(platform) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
@@ -15,7 +15,7 @@ function createProject(platform) {
     testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     testEnvironment: '<rootDir>/test/environment.js',
     transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions], ...preset.transform },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES})`],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES}|.*\\.mjs$)`],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };

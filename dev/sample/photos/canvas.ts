@@ -49,12 +49,13 @@ export function toPathData(points: Point[]): string {
   return `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(' ')}`;
 }
 
+// Shapes avoid the `opacity` attribute, for which the renderer allocates a layer each.
 export function drawShape(pathData: string, fill: string, opacity = 1): string {
-  return `<path d="${pathData}Z" fill="${fill}" opacity="${opacity}"/>`;
+  return `<path d="${pathData}Z" fill="${fill}" fill-opacity="${opacity}"/>`;
 }
 
 export function drawLine(pathData: string, stroke: string, width: number, opacity = 1): string {
-  return `<path d="${pathData}" fill="none" stroke="${stroke}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round" opacity="${opacity}"/>`;
+  return `<path d="${pathData}" fill="none" stroke="${stroke}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round" stroke-opacity="${opacity}"/>`;
 }
 
 export function drawBox(
@@ -75,7 +76,7 @@ export function drawEllipse(
   fill: string,
   opacity = 1,
 ): string {
-  return `<ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}" fill="${fill}" opacity="${opacity}"/>`;
+  return `<ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}" fill="${fill}" fill-opacity="${opacity}"/>`;
 }
 
 export function placeAt([x, y]: Point, scale: number, ...shapes: string[]): string {

@@ -16,7 +16,8 @@ function listBareStrings(node) {
 }
 
 async function expectRendered(routeName) {
-  await waitFor(() => expect(screen.queryAllByLabelText(common.loading)).toHaveLength(0));
+  // `toHaveLength` would print each element's whole fiber tree on every failed poll.
+  await waitFor(() => expect(screen.queryAllByLabelText(common.loading).length).toBe(0));
   expect({
     routeName: navigationRef.getCurrentRoute().name,
     failureCount: screen.queryAllByText(FAILURE_TITLES).length,
