@@ -88,6 +88,7 @@ export const errors = {
   photo_required: 'A published listing needs at least one photo.',
   too_many_photos: 'A listing has up to 10 photos.',
   photo_invalid: 'That file isn’t a photo that we can read. Choose another.',
+  photo_invalid_missing: 'Photo {{number}} is no longer stored. Remove it and add it again.',
   photo_too_large: 'That photo is too large, even after shrinking. Choose another.',
   camera_denied: 'Goreto isn’t allowed to use the camera. Allow it in your phone’s settings.',
   capacity_out_of_range: 'Enter a number from 1 to 500.',
