@@ -3,6 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { expect, test } from 'vitest';
 import { createTestBackend } from '../../../test/support/createTestBackend';
 import { readPdfText } from '../../../test/support/readPdfText';
+import { awardPoints } from '../rewards/awardPoints';
+import { firePriceAlerts } from '../saved/priceAlerts';
 import { ERASURE_RULES } from './erasureRules';
 
 /** The text of every document, PDF and Auth record. */
@@ -20,8 +22,14 @@ async function dumpEverything({ context }) {
 /** Leaves the traveller Zyxwana and the operator Test Treks in as many places as the product can. */
 async function setUpHistory() {
   const backend = createTestBackend();
+  const listing = await backend.createListing({
+    title: 'Qorvina’s Trek',
+    placeName: 'Qorvina’s house',
+    terms: ['qorvina'],
+  });
   const booking = await backend.createBooking({
     travellerId: await backend.createAccount({ name: 'Zyxwana Rai' }),
+    departure: await backend.createDeparture({ listing }),
     status: 'fully_paid',
   });
   const { id: bookingId, travellerId, operatorId } = booking;
@@ -73,6 +81,17 @@ test.each([
   await requestAndWait(backend, booking[party]);
   expect(await dumpEverything(backend)).not.toMatch(traces);
   expect(await backend.listRecords('files', { ownerId: booking[party] })).toEqual([]);
+});
+
+test("erasing an operator leaves no trace of a name in a listing's title", async () => {
+  const { backend, booking } = await setUpHistory();
+  const { listingId, travellerId } = booking;
+  await awardPoints(backend.context, await backend.getRecord('bookings', booking.id));
+  await backend.callAction(travellerId, 'catalogue.setPriceAlert', { listingId, target: '45000' });
+  await backend.context.collections.listings.doc(listingId).update({ pricePaisa: 4_400_000 });
+  await firePriceAlerts(backend.context, listingId);
+  await requestAndWait(backend, booking.operatorId);
+  expect(await dumpEverything(backend)).not.toMatch(/qorvina/i);
 });
 
 test('amounts, invoice numbers and stars stay', async () => {

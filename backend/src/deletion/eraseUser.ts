@@ -6,11 +6,9 @@ import { changeBooking } from '../bookings/changeBooking';
 import { queryMessages } from '../chat/threadQueries';
 import type { Context } from '../context';
 import { sweepQuery } from '../database/sweepQuery';
+import { assertNoFailures } from './assertNoFailures';
+import { eraseTitleCopies } from './eraseTitleCopies';
 import { ERASURE_RULES } from './erasureRules';
-
-function assertNoFailures(failureCount: number): void {
-  if (failureCount > 0) throw new Error(`The erasure failed on ${failureCount} records`);
-}
 
 /** Returns false when the request has been withdrawn or is already done. */
 function beginErasure(context: Context, userId: string): Promise<boolean> {
@@ -88,6 +86,7 @@ export async function eraseUser(context: Context, userId: string): Promise<boole
   // Without these two records, no booking can be made by or with the user from here on.
   await Promise.all([users.doc(userId).delete(), operators.doc(userId).delete()]);
   await endLiveBookings(context, userId);
+  await eraseTitleCopies(context, userId);
 
   for (const [collectionName, rules] of Object.entries(ERASURE_RULES)) {
     for (const rule of Array.isArray(rules) ? rules : [])

@@ -9,6 +9,9 @@ interface ErasureRule<Data> {
 
 type Declaration<Data> = ErasureRule<Data>[] | 'noPersonalData' | 'deletedWithThread';
 
+/** Replaces a listing's title, which can name a person, as in "Maya's Homestay". */
+export const ERASED_TITLE = 'Removed listing';
+
 function deleteBy<Field extends string>(...fields: Field[]): { field: Field; changes: 'delete' }[] {
   return fields.map((field) => ({ field, changes: 'delete' }));
 }
@@ -23,8 +26,14 @@ export const ERASURE_RULES: { [Name in CollectionName]: Declaration<RecordOf<Nam
       field: 'operatorId',
       changes: {
         status: 'archived',
+        title: ERASED_TITLE,
+        terms: [],
         operatorName: '',
         description: '',
+        // A homestay's location is its owner's home address.
+        placeName: '',
+        lat: 0,
+        lon: 0,
         meetingPoint: '',
         inclusions: [],
         photos: [],
@@ -42,6 +51,8 @@ export const ERASURE_RULES: { [Name in CollectionName]: Declaration<RecordOf<Nam
     {
       field: 'operatorId',
       changes: {
+        'trip.title': ERASED_TITLE,
+        'trip.photoId': null,
         'trip.operatorName': '',
         'trip.operatorPhone': '',
         'trip.meetingPoint': '',
@@ -54,23 +65,27 @@ export const ERASURE_RULES: { [Name in CollectionName]: Declaration<RecordOf<Nam
     { field: 'travellerId', changes: { buyer: { name: '', phone: '' } } },
     {
       field: 'operatorId',
-      changes: { seller: { name: '', phone: '', registrationNo: '', pan: '' } },
+      changes: {
+        title: ERASED_TITLE,
+        seller: { name: '', phone: '', registrationNo: '', pan: '' },
+      },
     },
   ],
   files: deleteBy('ownerId', 'namedUserIds'),
   payments: [{ field: 'travellerId', changes: { redirect: null } }],
   refunds: [{ field: 'travellerId', changes: { transferReference: null } }],
+  ledgerEntries: [{ field: 'operatorId', changes: { title: ERASED_TITLE } }],
   payouts: [{ field: 'operatorId', changes: { transferReference: '' } }],
   problems: [
     { field: 'travellerId', changes: { description: '', resolution: null } },
-    { field: 'operatorId', changes: { resolution: null } },
+    { field: 'operatorId', changes: { title: ERASED_TITLE, resolution: null } },
   ],
   reviews: [
     {
       field: 'travellerId',
       changes: { authorName: '', text: '', reply: null, hiddenReason: null },
     },
-    { field: 'operatorId', changes: { reply: null } },
+    { field: 'operatorId', changes: { title: ERASED_TITLE, reply: null } },
   ],
   messages: 'deletedWithThread',
   threads: deleteBy('travellerId', 'operatorId'),
@@ -88,7 +103,6 @@ export const ERASURE_RULES: { [Name in CollectionName]: Declaration<RecordOf<Nam
   auditEntries: 'noPersonalData',
   deletionRequests: 'noPersonalData',
   invoiceCounters: 'noPersonalData',
-  ledgerEntries: 'noPersonalData',
   permitFees: 'noPersonalData',
   quotas: 'noPersonalData',
   referralClaims: 'noPersonalData',
