@@ -2,6 +2,7 @@ import { applyDeadlines } from './bookings/applyDeadlines';
 import { sendBalanceReminders } from './bookings/sendBalanceReminders';
 import type { Context } from './context';
 import { processDeletionRequests } from './deletion/processDeletionRequests';
+import { deleteUnusedUploads } from './files/deleteUnusedUploads';
 import { refundCancelledDepartures } from './listings/cancelDeparture';
 import { logFailure } from './logFailure';
 import { syncOperators } from './operators/syncOperators';
@@ -17,6 +18,7 @@ const SWEEPS: ((context: Context) => Promise<unknown>)[] = [
   sendBalanceReminders,
   sendRefunds,
   processDeletionRequests,
+  deleteUnusedUploads,
 ];
 
 /** All scheduled work. Safe to repeat, and to overlap with another run. */

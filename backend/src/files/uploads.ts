@@ -2,7 +2,7 @@ import { ActionError, DAY_MS, getPhotoFileId } from '@goreto/core';
 import type { Handler } from '../actions/types';
 import { deriveId } from '../security/hashes';
 import { consumeQuota } from '../security/quotas';
-import { saveFile } from './fileStore';
+import { getNextCheckTime, saveFile } from './fileStore';
 
 const PHOTO_QUOTA = { name: 'photos', limit: 200, windowMs: DAY_MS };
 const DOCUMENT_QUOTA = { name: 'documents', limit: 30, windowMs: DAY_MS };
@@ -23,19 +23,20 @@ export const uploadPhoto: Handler<'catalogue.uploadPhoto'> = async (
   input,
   { id: ownerId },
 ) => {
-  const bytesBySize = { full: decodeJpeg(input.full), thumbnail: decodeJpeg(input.thumbnail) };
+  const fullBytes = decodeJpeg(input.full);
+  const thumbnailBytes = decodeJpeg(input.thumbnail);
   await consumeQuota(context, PHOTO_QUOTA, ownerId);
   const id = deriveId(ownerId, input.full, input.thumbnail);
-  await Promise.all(
-    (['full', 'thumbnail'] as const).map((size) =>
-      saveFile(context, getPhotoFileId(id, size), {
-        ownerId,
-        contentType: 'image/jpeg',
-        isPublic: true,
-        bytes: bytesBySize[size],
-      }),
-    ),
-  );
+  const fields = { ownerId, contentType: 'image/jpeg', isPublic: true } as const;
+  await Promise.all([
+    saveFile(context, getPhotoFileId(id, 'full'), {
+      ...fields,
+      bytes: fullBytes,
+      // The thumbnail is deleted with this file, and needs no check of its own.
+      nextCheckAt: getNextCheckTime(context),
+    }),
+    saveFile(context, getPhotoFileId(id, 'thumbnail'), { ...fields, bytes: thumbnailBytes }),
+  ]);
   return { id };
 };
 
@@ -47,6 +48,12 @@ export const uploadDocument: Handler<'account.uploadDocument'> = async (
   const bytes = decodeJpeg(input.full);
   await consumeQuota(context, DOCUMENT_QUOTA, ownerId);
   const id = deriveId(ownerId, input.full);
-  await saveFile(context, id, { ownerId, contentType: 'image/jpeg', isPublic: false, bytes });
+  await saveFile(context, id, {
+    ownerId,
+    contentType: 'image/jpeg',
+    isPublic: false,
+    bytes,
+    nextCheckAt: getNextCheckTime(context),
+  });
   return { id };
 };

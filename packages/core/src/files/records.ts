@@ -9,6 +9,8 @@ export interface StoredFile {
   /** A public file is served to anyone who has its id. */
   isPublic: boolean;
   bytes: Uint8Array;
+  /** When the sweep next checks that a record uses the upload. A file without it is kept. */
+  nextCheckAt?: EpochMs;
   createdAt: EpochMs;
 }
 
