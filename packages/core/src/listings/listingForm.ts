@@ -31,6 +31,11 @@ function createDegreesField(min: number, max: number): z.ZodType<number, string>
 
 const altitudeField = createParsedField(parseAltitude, 'altitude_invalid');
 
+export const listingPriceField = rupeesField.refine(
+  (pricePaisa) => pricePaisa >= LISTING_LIMITS.minPricePaisa,
+  'price_too_low',
+);
+
 const commonSchema = z.object({
   title: createLineField(LISTING_LIMITS.titleLength),
   description: createParagraphField(LISTING_LIMITS.descriptionLength),
@@ -39,10 +44,7 @@ const commonSchema = z.object({
   lat: createDegreesField(HIMALAYA.minLat, HIMALAYA.maxLat),
   lon: createDegreesField(HIMALAYA.minLon, HIMALAYA.maxLon),
   altitudeM: altitudeField,
-  price: rupeesField.refine(
-    (pricePaisa) => pricePaisa >= LISTING_LIMITS.minPricePaisa,
-    'price_too_low',
-  ),
+  price: listingPriceField,
   startTime: z.iso.time({ precision: -1 }),
   meetingPoint: createLineField(160),
   inclusionKinds: z.array(z.enum(INCLUSION_KINDS)).max(INCLUSION_KINDS.length),
