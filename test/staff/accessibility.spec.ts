@@ -34,3 +34,13 @@ test('the chosen theme overrides the system’s after a reload', async ({ site }
   await site.openPath('rewards/');
   await expect(site.page.locator('body')).toHaveCSS('background-color', 'rgb(18, 20, 20)');
 });
+
+test('on a narrow screen a page starts above the fold, with the sections in a menu', async ({
+  site,
+}) => {
+  await site.page.setViewportSize({ width: 360, height: 640 });
+  await site.signIn('');
+  await site.press(/^Menu/);
+  await site.press('Operators', 'link');
+  await expect(site.findControl('Operators', 'heading')).toBeInViewport();
+});

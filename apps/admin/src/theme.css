@@ -58,8 +58,16 @@
   @apply text-[0.6875rem] font-semibold tracking-wider text-muted uppercase;
 }
 
+/* On a narrow screen a table cell is one line of its row, with its column's heading. */
+@utility stacked-cell {
+  @variant max-sm {
+    @apply flex max-w-none! items-center justify-end gap-2 py-1! text-right! wrap-anywhere!;
+    @apply before:mr-auto before:shrink-0 before:text-muted before:content-[attr(data-heading)];
+  }
+}
+
 @utility text-input {
-  @apply h-9 w-full rounded border border-outline bg-card px-3 placeholder:text-muted aria-invalid:border-red;
+  @apply h-9 w-full rounded border border-outline bg-card px-3 placeholder:text-muted aria-invalid:border-red pointer-coarse:min-h-11;
 }
 
 @utility text-link {

@@ -16,7 +16,7 @@ export function SiteLayout({ user, children }: { user: User; children: ReactNode
         <main
           id="content"
           tabIndex={-1}
-          className="mx-auto flex max-w-360 flex-col gap-4 p-6 outline-none"
+          className="mx-auto flex max-w-360 flex-col gap-4 p-4 outline-none md:p-6"
         >
           {children}
         </main>

@@ -29,7 +29,7 @@ export function Button({
       // `disabled` would drop the keyboard focus.
       aria-disabled={isBusy}
       onClick={isBusy ? (event) => event.preventDefault() : onClick}
-      className={`inline-flex h-9 items-center justify-center gap-1.5 rounded font-semibold whitespace-nowrap active:opacity-70 disabled:opacity-50 ${children ? 'px-3.5' : 'w-9 shrink-0'} ${VARIANT_CLASSES[variant]}`}
+      className={`inline-flex h-9 items-center justify-center gap-1.5 rounded font-semibold whitespace-nowrap active:opacity-70 disabled:opacity-50 pointer-coarse:min-h-11 pointer-coarse:min-w-11 ${children ? 'px-3.5' : 'w-9 shrink-0'} ${VARIANT_CLASSES[variant]}`}
       {...props}
     >
       {isBusy ? <Spinner /> : icon && <Icon name={icon} />}

@@ -26,7 +26,7 @@ export function Tabs<Tab extends string>({
           type="button"
           aria-pressed={tab === selectedTab}
           onClick={() => updateUrlState({ tab })}
-          className="flex h-8 items-center gap-2 rounded px-3 font-medium text-muted hover:bg-fill aria-pressed:bg-green-tint aria-pressed:font-semibold aria-pressed:text-green"
+          className="flex h-8 items-center gap-2 rounded px-3 font-medium text-muted hover:bg-fill aria-pressed:bg-green-tint aria-pressed:font-semibold aria-pressed:text-green pointer-coarse:h-11"
         >
           {getLabel(tab)}
           <CountBadge count={counts?.[tab]} />

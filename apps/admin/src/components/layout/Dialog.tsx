@@ -60,7 +60,7 @@ export function Dialog({ title, size = 'medium', onClose, children }: DialogProp
 /** Focusable, so that the keyboard can scroll it. */
 export function DialogBody({ children }: PropsWithChildren): ReactNode {
   return (
-    <div tabIndex={0} className="grid gap-4 overflow-y-auto p-5 -outline-offset-2">
+    <div tabIndex={0} className="grid grid-cols-1 gap-4 overflow-y-auto p-5 -outline-offset-2">
       {children}
     </div>
   );

@@ -26,8 +26,8 @@ export function Table<Row extends { id: string }>({
   onOpen,
 }: TableProps<Row>): ReactNode {
   return (
-    <table aria-label={label} className="w-full">
-      <thead>
+    <table aria-label={label} className="w-full min-w-full sm:max-lg:w-max">
+      <thead className="max-sm:hidden">
         <tr className="bg-fill/60">
           {columns.map((column) => (
             <th key={column.heading} scope="col" className={`caption ${getCellClasses(column)}`}>
@@ -38,9 +38,16 @@ export function Table<Row extends { id: string }>({
       </thead>
       <tbody>
         {rows.map((row) => (
-          <tr key={row.id} className={`border-t ${onOpen ? 'relative hover:bg-fill/60' : ''}`}>
+          <tr
+            key={row.id}
+            className={`border-t max-sm:block max-sm:py-2 max-sm:first:border-t-0 ${onOpen ? 'relative hover:bg-fill/60' : ''}`}
+          >
             {columns.map((column, index) => (
-              <td key={column.heading} className={getCellClasses(column)}>
+              <td
+                key={column.heading}
+                data-heading={column.heading}
+                className={`${getCellClasses(column)} stacked-cell`}
+              >
                 {onOpen && index === 0 ? (
                   <button
                     type="button"

@@ -22,7 +22,7 @@ export const permits = {
 
 export const audit = {
   title: 'Audit log',
-  subtitle: 'Every change that an admin made or tried to make, newest first.',
+  subtitle: 'Every change that an admin made or tried to make, and every document viewed.',
   emptyTitle: 'Nothing logged yet',
   empty: 'Decisions made here and in the app appear as they happen.',
   time: 'Time',
@@ -33,6 +33,7 @@ export const audit = {
   started: 'Started',
   failed: 'Failed: {{cause}}',
   actions: {
+    account: { getDocumentUrl: 'View a verification document' },
     script: { grant: 'Was made an admin', remove: 'Lost the admin role' },
     staff: {
       approveSubmission: 'Approve a business',

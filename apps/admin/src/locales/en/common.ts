@@ -34,6 +34,7 @@ export const common = {
 
 export const navigation = {
   label: 'Sections',
+  menu: 'Menu',
   skip: 'Skip to the page',
   toggleTheme: 'Switch between light and dark',
   footnote: 'Times are in Nepal time. Every change is kept in the audit log.',

@@ -2,30 +2,21 @@ import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { Icon } from '../../components/base/Icon';
 import { ResourceView } from '../../components/feedback/ResourceView';
-import { useServerQuery } from '../../data/useServerQuery';
 import { DocumentViewer } from './DocumentViewer';
+import { useDocument } from './useDocument';
 
 function DocumentPreview({ fileId, label }: { fileId: string; label: string }): ReactNode {
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const link = useServerQuery(['documentUrl', fileId], (client) =>
-    client.callAction('account.getDocumentUrl', { fileId }),
-  );
-
-  function enlargeDocument(): void {
-    // The link expires after 10 minutes, and the viewer loads the file again.
-    link.retry();
-    setIsEnlarged(true);
-  }
-
+  const resource = useDocument(fileId);
   return (
     <div className="card min-h-72">
-      <ResourceView resource={link}>
-        {({ url }) => (
+      <ResourceView resource={resource}>
+        {(url) => (
           <>
             <button
               type="button"
               aria-label={t('verification.enlarge', { label })}
-              onClick={enlargeDocument}
+              onClick={() => setIsEnlarged(true)}
               className="block w-full cursor-zoom-in"
             >
               <img src={url} alt={label} className="h-64 w-full bg-fill object-contain p-2" />

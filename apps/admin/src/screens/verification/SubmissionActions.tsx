@@ -34,7 +34,9 @@ export function SubmissionActions({
   const ids = { operatorId: operator.id, submissionId: submission.id };
   return (
     <>
-      <p className="grow text-muted">{t('verification.submittedAt', { submittedAt })}</p>
+      <p className="grow text-muted max-sm:w-full">
+        {t('verification.submittedAt', { submittedAt })}
+      </p>
       <FormButton
         variant="danger"
         wording={kycStatus === 'verified' ? 'rejectChange' : 'rejectSubmission'}
