@@ -4,7 +4,8 @@ import type { Auth } from 'firebase/auth';
 import { getCallableUrl } from './callAction';
 import { throwActionError, toActionError } from './toActionError';
 
-const UPLOAD_TIMEOUT_MS = 3 * MINUTE_MS;
+/** Counted from the last progress event, so that a slow upload can take as long as it needs. */
+const STALL_TIMEOUT_MS = MINUTE_MS;
 
 type UploadAction = 'catalogue.uploadPhoto' | 'account.uploadDocument';
 
@@ -22,13 +23,20 @@ export function createFileUploader(auth: Auth, functionsUrl: string) {
       request.setRequestHeader('Content-Type', 'application/json');
       request.setRequestHeader('Authorization', `Bearer ${idToken}`);
       request.responseType = 'json';
-      request.timeout = UPLOAD_TIMEOUT_MS;
-      request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
-      request.onerror = request.ontimeout = () => reject(new ActionError('unreachable'));
+      const abortRequest = (): void => request.abort();
+      let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+      request.upload.onprogress = ({ loaded, total }) => {
+        clearTimeout(stallTimer);
+        stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+        onProgress(loaded / total);
+      };
+      request.onloadend = () => clearTimeout(stallTimer);
+      request.onerror = request.onabort = () => reject(new ActionError('unreachable'));
       request.onload = () => {
-        const { result, error = {} } = request.response ?? {};
+        // A reply with neither field comes from a proxy or gateway, not from the function.
+        const { result, error } = request.response ?? {};
         if (result) resolve(result.id);
-        else reject(toActionError(error));
+        else reject(error ? toActionError(error) : new ActionError('unreachable'));
       };
       request.send(JSON.stringify({ data: { action, input } }));
     });
