@@ -1,45 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { addCalendarDays, getPhotoUrl, toNepalDate } from '@goreto/core';
 import sharp from 'sharp';
-import { renderPhoto } from '../../dev/sample/photos/renderPhoto';
 import { expect, test } from '../support/fixtures';
+import { chooseFile, fillWizardUpToPhotos } from './operatorSteps';
 
 test.beforeEach(({ stack }) => stack.resetData('empty'));
-
-/** Landscape pixels with a location, tagged to be shown turned upright, as a camera saves them. */
-async function createCameraPhoto() {
-  const { full } = await renderPhoto('peaks-upload');
-  return sharp(full)
-    .resize(3000)
-    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '27/1 42/1 0/1' } })
-    .withMetadata({ orientation: 6 })
-    .toBuffer();
-}
-
-async function chooseFile(app, subject, buffer) {
-  const [chooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.press(`${subject}: Gallery`),
-  ]);
-  await chooser.setFiles({
-    name: 'photo.jpg',
-    mimeType: 'image/jpeg',
-    buffer: buffer ?? (await createCameraPhoto()),
-  });
-}
-
-async function fillWizardUpToPhotos(app) {
-  await app.press('Add a listing');
-  await app.press(/^Route or region/);
-  await app.press(/^Poon Hill/);
-  await app.fillField('Title', 'Poon Hill with Gita');
-  await app.fillField('Description', 'Five easy days.');
-  await app.press('Next: Details');
-  await app.press('Next: Price');
-  await app.fillField('Price per person (NPR)', 'Rs. 45,000/-');
-  await app.fillField('Meeting point', 'Lakeside');
-  await app.press('Next: Photos');
-}
 
 async function applyForVerification(app) {
   await app.press('Open menu');
@@ -152,15 +117,68 @@ test('a file that is no photo is named as the cause', async ({ app }) => {
   await app.expectText(/That file isn’t a photo/);
 });
 
-test('an upload that loses its connection can be retried', async ({ app }) => {
+test('an upload that loses its connection resumes on reconnection', async ({ app }) => {
   await app.signIn('khumbu');
   await fillWizardUpToPhotos(app);
   await app.blockBackend();
   await chooseFile(app, 'Photos');
   await app.expectText(/Goreto can’t be reached/);
   await app.unblockBackend();
-  await app.press('Try again');
   await app.expectText('Cover photo');
+});
+
+test('an interrupted upload resumes when its draft is opened', async ({ app, stack }) => {
+  await app.signIn('khumbu');
+  await fillWizardUpToPhotos(app);
+  await app.page.route(`${stack.urls.functions}/catalogue`, (route) => route.abort());
+  await chooseFile(app, 'Photos');
+  await app.expectText(/^Uploading/);
+  await app.press('Back');
+  await app.page.unrouteAll();
+  await app.press('Listings', 'tab');
+  await app.press(/^Poon Hill with Gita/);
+  await app.press('Photos', 'tab');
+  await app.expectText('Cover photo');
+});
+
+test('a changed price reaches an unfinished edit of the listing', async ({ app, stack }) => {
+  const { id, operatorId } = await stack.createListing({ status: 'draft', photos: [] });
+  await app.signIn(operatorId, `operator/listings/${id}`);
+  await app.press('Edit');
+  await app.fillField('Title', 'A new title');
+  await app.press('Back');
+  await app.press('Change price');
+  await app.fillField('Price per person (NPR)', '44000');
+  await app.press('Save price');
+  await app.press('Edit');
+  await app.press('Price', 'tab');
+  await app.expectText('Travellers pay exactly NPR 44,000 each.');
+});
+
+test('a new homestay has an evening check-in time', async ({ app }) => {
+  await app.signIn('khumbu');
+  await fillWizardUpToPhotos(app);
+  await app.press('Basics', 'tab');
+  await app.press('Homestay', 'radio');
+  await app.press('Price', 'tab');
+  await app.expectText('8:00 pm');
+});
+
+test('a statement that cannot be refreshed is marked as a saved copy', async ({ app, stack }) => {
+  await app.signIn('khumbu');
+  await app.expectText('NPR 0');
+  await app.page.route(`${stack.urls.functions}/account`, (route) => route.abort());
+  await app.press('Earnings');
+  await app.expectText('You’re offline');
+});
+
+test('a date cannot be cancelled while its refund is unknown', async ({ app, stack }) => {
+  const { operatorId, departureId } = await stack.createBooking({ status: 'confirmed' });
+  await app.signIn(operatorId);
+  await app.expectText('2 of 10 booked');
+  await app.blockBackend();
+  await app.openPath(`operator/departures/${departureId}`);
+  await expect(app.findControl('Cancel this date')).toBeDisabled();
 });
 
 test('an unfinished listing survives a restart', async ({ app }) => {
@@ -198,6 +216,40 @@ test('a repeated registration number is flagged to the admin', async ({ app, sta
   await stack.submitVerification('bikash', { registrationNo: '२६१७-०७५' });
   await app.signIn('admin', 'admin/operators/bikash');
   await app.expectText('This registration number is also used by First Treks.');
+});
+
+test('details sent during a review must be shown before a decision', async ({ app, stack }) => {
+  await stack.submitVerification('bikash', { payoutAccount: 'First account' });
+  await app.signIn('admin', 'admin/operators/bikash');
+  await app.expectText('First account');
+  await stack.submitVerification('bikash', { payoutAccount: 'Second account' });
+  await expect(app.findControl('Approve')).toBeHidden();
+  await app.press('Show the new details');
+  await app.expectText('Second account');
+  await expect(app.findControl('Approve')).toBeVisible();
+});
+
+test('a review shows the decision of another admin', async ({ app, stack }) => {
+  const { submission } = await stack.submitVerification('bikash');
+  await app.signIn('admin', 'admin/operators/bikash');
+  await app.expectText('In review');
+  await stack.callAction(await stack.createAccount({ role: 'admin' }), 'staff.approveSubmission', {
+    operatorId: 'bikash',
+    submissionId: submission.id,
+  });
+  await app.expectText('Verified');
+  await expect(app.findControl('Approve')).toBeHidden();
+});
+
+test('a document whose download fails can be loaded again', async ({ app, stack }) => {
+  await stack.submitVerification('bikash');
+  await app.page.route(`${stack.urls.functions}/files/**`, (route) => route.abort());
+  await app.signIn('admin', 'admin/operators/bikash');
+  const retryButton = app.findControl('Identity document: Try again');
+  await expect(retryButton).toBeVisible();
+  await app.page.unrouteAll();
+  await retryButton.click();
+  await expect(app.findControl('Identity document', 'img')).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

@@ -1,8 +1,8 @@
 import type { Booking, NepalDate, Operator } from '@goreto/core';
 import { SEAT_HOLDING_STATUSES } from '@goreto/core/startup';
 import { limit, orderBy, where, type Firestore } from 'firebase/firestore';
-import { fetchRecord, fetchRecords } from './firestore/fetch';
-import { buildQuery, getReference } from './firestore/references';
+import { fetchRecords } from './firestore/fetch';
+import { buildQuery } from './firestore/references';
 import type { Observer, Unsubscribe } from './firestore/types';
 import { createRecordWatcher, watchRecords } from './firestore/watch';
 import { createNewestWatcher } from './firestore/watchNewest';
@@ -12,8 +12,6 @@ const MAX_REPEAT_COUNT = 5;
 
 export function createOperatorQueries(db: Firestore) {
   return {
-    fetchOperator: (id: string): Promise<Operator | null> =>
-      fetchRecord(getReference(db, 'operators', id)),
     watchOperator: createRecordWatcher(db, 'operators'),
     watchProfile: createRecordWatcher(db, 'operatorProfiles'),
     watchListings: createNewestWatcher(db, 'listings', 'updatedAt'),

@@ -5,6 +5,11 @@ export const myListings = {
   emptyMessage: 'It takes a few minutes, and your work is saved on this phone as you type.',
   untitled: 'Untitled listing',
   unfinished: 'Unfinished draft, saved on this phone',
+  unsavedChanges: 'Unfinished edit, saved on this phone',
+  changePrice: 'Change price',
+  priceNote: 'Existing bookings keep the price that they were made at.',
+  savePrice: 'Save price',
+  priceChanged: 'The price is now {{pricePaisa, money}}.',
   noDates: 'No dates on sale',
   preview: 'Preview',
   duplicate: 'Duplicate',
@@ -32,6 +37,7 @@ export const myDepartures = {
   date: 'Date',
   weekdays: 'Weekdays',
   capacity: 'Capacity',
+  saveCapacity: 'Save capacity',
   capacityHint: 'Seats or beds on each date',
   walkInHint: 'Remove one for each walk-in guest',
   booked: '{{seatsTaken}} of {{capacity}} booked',
@@ -46,6 +52,8 @@ export const myDepartures = {
   shareCsv: 'Share CSV',
   bookedBy: 'Booked by',
   statusHeading: 'Status',
+  guestsRefunded:
+    'This date’s bookings are refunded in full. Find them in Bookings, under Cancelled.',
   noGuestsTitle: 'No guests',
   noGuestsMessage: 'Bookings for this date appear here, with names for permits.',
 };
@@ -92,5 +100,4 @@ export const wizard = {
   photo: 'Photo {{number}}',
   movePhotoUp: 'Move photo {{number}} up',
   removePhoto: 'Remove photo {{number}}',
-  finishPhotos: 'You can save when the Photos step has finished uploading.',
 };

@@ -25,6 +25,7 @@ export const verification = {
   rejectedTitle_change: 'Your change wasn’t approved',
   verifiedTitle: 'Verified',
   verifiedMessage: 'Your listings carry the verified badge.',
+  documentFailed: 'This document didn’t load.',
   enlarge: 'Enlarge {{label}}',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
@@ -39,16 +40,26 @@ export const uploads = {
   progress_other: 'Uploading, {{percent}}% ({{count}} photos left)',
   waiting_one: '1 photo isn’t uploaded yet',
   waiting_other: '{{count}} photos aren’t uploaded yet',
-  interrupted: 'The upload was interrupted.',
 };
 
 export const operator = {
   waiting: 'Waiting for your answer',
-  noneWaiting: 'You have answered every booking.',
+  noneWaiting: 'No booking is waiting for you.',
+  publicPage: 'Public page',
+  setupTitle: 'Get ready to sell',
+  setupProgress: '{{doneCount}} of {{stepCount}} done',
+  setupSteps: {
+    verification: 'Get verified',
+    listing: 'Create a listing',
+    dates: 'Add its dates',
+    publishing: 'Publish it',
+  },
   nextDepartures: 'Next departures',
   noGuestsTitle: 'No guests coming yet',
   noGuestsMessage:
     'Publish a listing and add its dates. Departures with confirmed guests appear here.',
+  owedToYou: 'Goreto owes you',
+  paidInto: 'Paid into {{payoutAccount}}',
   statement: 'Statement',
   statementNote:
     'Money is held until 3 days after a trip ends. After that it is owed to you, and Goreto sends it to your payout account.',

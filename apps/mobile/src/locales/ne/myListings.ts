@@ -5,6 +5,11 @@ export const myListings = {
   emptyMessage: 'केही मिनेट मात्र लाग्छ, र लेख्दै गर्दा यही फोनमा सेभ हुँदै जान्छ।',
   untitled: 'शीर्षक नभएको लिस्टिङ',
   unfinished: 'अधुरो ड्राफ्ट, यो फोनमा सेभ छ',
+  unsavedChanges: 'सच्याउन बाँकी, यो फोनमा सेभ छ',
+  changePrice: 'मूल्य बदल्नुहोस्',
+  priceNote: 'भइसकेका बुकिङमा पुरानै मूल्य लाग्छ।',
+  savePrice: 'मूल्य सेभ गर्नुहोस्',
+  priceChanged: 'अब मूल्य {{pricePaisa, money}} भयो।',
   noDates: 'कुनै मिति बिक्रीमा छैन',
   preview: 'प्रिभ्यु',
   duplicate: 'कपी बनाउनुहोस्',
@@ -32,6 +37,7 @@ export const myDepartures = {
   date: 'मिति',
   weekdays: 'बार',
   capacity: 'क्षमता',
+  saveCapacity: 'क्षमता सेभ गर्नुहोस्',
   capacityHint: 'हरेक मितिका सिट वा बेड',
   walkInHint: 'सीधै आएका हरेक पाहुनाका लागि एक घटाउनुहोस्',
   booked: '{{capacity}} मध्ये {{seatsTaken}} बुक',
@@ -46,6 +52,7 @@ export const myDepartures = {
   shareCsv: 'CSV सेयर',
   bookedBy: 'बुक गर्ने',
   statusHeading: 'अवस्था',
+  guestsRefunded: 'यो मितिका बुकिङको पूरै रकम फिर्ता हुन्छ। ती “बुकिङ” को “रद्द” मा भेटिन्छन्।',
   noGuestsTitle: 'पाहुना छैनन्',
   noGuestsMessage: 'यो मितिका बुकिङ, परमिटलाई चाहिने नामसहित यहाँ देखिन्छन्।',
 };
@@ -92,5 +99,4 @@ export const wizard = {
   photo: 'फोटो {{number}}',
   movePhotoUp: 'फोटो {{number}} माथि सार्नुहोस्',
   removePhoto: 'फोटो {{number}} हटाउनुहोस्',
-  finishPhotos: '“फोटो” चरणको अपलोड सकिएपछि सेभ गर्न सक्नुहुन्छ।',
 };

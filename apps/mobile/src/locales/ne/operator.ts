@@ -24,6 +24,7 @@ export const verification = {
   rejectedTitle_change: 'तपाईंको परिवर्तन स्वीकृत भएन',
   verifiedTitle: 'प्रमाणित',
   verifiedMessage: 'तपाईंका लिस्टिङमा प्रमाणित ब्याज देखिन्छ।',
+  documentFailed: 'यो कागजात खुलेन।',
   enlarge: '{{label}} ठूलो पार्नुहोस्',
   zoomIn: 'जुम इन',
   zoomOut: 'जुम आउट',
@@ -38,15 +39,25 @@ export const uploads = {
   progress_other: 'अपलोड हुँदै, {{percent}}% ({{count}} फोटो बाँकी)',
   waiting_one: '1 फोटो अपलोड हुन बाँकी छ',
   waiting_other: '{{count}} फोटो अपलोड हुन बाँकी छन्',
-  interrupted: 'अपलोड बीचमै रोकियो।',
 };
 
 export const operator = {
   waiting: 'तपाईंको जवाफको पर्खाइमा',
-  noneWaiting: 'तपाईंले सबै बुकिङको जवाफ दिइसक्नुभयो।',
+  noneWaiting: 'जवाफ दिन बाँकी कुनै बुकिङ छैन।',
+  publicPage: 'मेरो पेज',
+  setupTitle: 'बिक्रीको तयारी',
+  setupProgress: '{{stepCount}} मध्ये {{doneCount}} पूरा',
+  setupSteps: {
+    verification: 'प्रमाणित हुनुहोस्',
+    listing: 'लिस्टिङ बनाउनुहोस्',
+    dates: 'त्यसमा मिति थप्नुहोस्',
+    publishing: 'त्यसलाई प्रकाशित गर्नुहोस्',
+  },
   nextDepartures: 'आगामी प्रस्थान',
   noGuestsTitle: 'अहिलेसम्म आउने पाहुना छैनन्',
   noGuestsMessage: 'लिस्टिङ प्रकाशित गरेर मिति थप्नुहोस्। पाहुना पक्का भएका प्रस्थान यहाँ देखिन्छन्।',
+  owedToYou: 'गोरेटोबाट पाउनुपर्ने',
+  paidInto: 'निकासा खाता: {{payoutAccount}}',
   statement: 'स्टेटमेन्ट',
   statementNote:
     'यात्रा सकिएको 3 दिनसम्म रकम होल्डमा रहन्छ। त्यसपछि त्यो तपाईंले पाउनुपर्ने हुन्छ र गोरेटोले तपाईंको निकासा खातामा पठाउँछ।',

@@ -1,25 +1,21 @@
 import type { DeletionRequest } from '@goreto/core';
-import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Button, Card, FactRow, RecordList } from '../../components';
-import { callAction, getClient } from '../../data/client';
+import { callAction } from '../../data/client';
 import { useTask } from '../../data/useTask';
 import { formatInstant } from '../../i18n/format';
 import { TabPage } from '../../navigation/TabPage';
 import { askConfirmation } from '../../stores/dialog';
 import { useDeletionRequests } from './queues';
+import { useUserName } from './useUserName';
 
 function RequestCard({
   request: { id: userId, requestedAt, eraseAt },
 }: {
   request: DeletionRequest;
 }): ReactNode {
-  // Not saved offline, where the name would outlive the erasure.
-  const { data: user } = useQuery({
-    queryKey: ['user', userId],
-    queryFn: async () => (await getClient()).accounts.fetchUser(userId),
-  });
+  const userName = useUserName(userId);
   const completeTask = useTask(async () => {
     const isConfirmed = await askConfirmation({
       title: t('admin.eraseTitle'),
@@ -30,7 +26,7 @@ function RequestCard({
     if (isConfirmed) await callAction('staff.completeDeletion', { userId });
   });
   return (
-    <Card isCompact title={user?.name ?? userId} icon="person" gap="sm">
+    <Card isCompact title={userName ?? userId} icon="person" gap="sm">
       <FactRow label={t('admin.requestedOn')} value={formatInstant(requestedAt)} />
       <FactRow label={t('admin.erasedBy')} value={formatInstant(eraseAt)} color="warning" />
       <Button

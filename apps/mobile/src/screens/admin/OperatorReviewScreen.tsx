@@ -1,25 +1,38 @@
-import type { Operator } from '@goreto/core';
-import { useQuery } from '@tanstack/react-query';
+import type { KycStatus, Operator } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import {
   Banner,
   Button,
   Card,
+  Column,
+  IconFact,
   Pill,
   ResourcePage,
-  Row,
   ScrollBody,
+  SplitRow,
+  StaleBanner,
   StickyBar,
+  Text,
 } from '../../components';
 import { ReasonButton } from '../../components/forms';
-import { callAction, getClient } from '../../data/client';
+import { callAction } from '../../data/client';
 import { useServerQuery } from '../../data/useServerQuery';
 import { useTask } from '../../data/useTask';
 import type { PageProps } from '../../navigation/routes';
+import { showToast } from '../../stores/toast';
+import type { Tone } from '../../theme';
 import { BusinessFacts } from '../verification/BusinessFacts';
 import { DocumentPreview } from '../verification/DocumentPreview';
 import { RevokeButton } from './RevokeButton';
+import { useReviewedOperator } from './useReviewedOperator';
+import { useUserName } from './useUserName';
+
+const STATUS_TONES: Record<KycStatus, Tone> = {
+  pending: 'orange',
+  verified: 'green',
+  rejected: 'red',
+};
 
 function RepeatWarning({ operator }: { operator: Operator }): ReactNode {
   const { data: repeats = [] } = useServerQuery(
@@ -44,9 +57,11 @@ function DecisionBar({
 }: {
   operatorId: string;
   submissionId: string;
-  onDecided(): void;
+  onDecided(message: string): void;
 }): ReactNode {
-  const approveTask = useTask(() => callAction('staff.approveSubmission', ids).then(onDecided));
+  const approveTask = useTask(() =>
+    callAction('staff.approveSubmission', ids).then(() => onDecided(t('admin.approved'))),
+  );
   return (
     <StickyBar>
       <ReasonButton
@@ -56,7 +71,9 @@ function DecisionBar({
           message: t('admin.rejectMessage'),
           submitLabel: t('admin.rejectSubmit'),
           onSubmit: (reason) =>
-            callAction('staff.rejectSubmission', { ...ids, reason }).then(onDecided),
+            callAction('staff.rejectSubmission', { ...ids, reason }).then(() =>
+              onDecided(t('admin.rejected')),
+            ),
         }}
       />
       <Button
@@ -69,42 +86,34 @@ function DecisionBar({
   );
 }
 
-function OperatorReview({
-  operator,
-  onDecided,
-}: {
-  operator: Operator;
-  onDecided(): void;
-}): ReactNode {
-  const { submission } = operator;
-  const isVerified = operator.kycStatus === 'verified';
+function OperatorDetails({ operator }: { operator: Operator }): ReactNode {
+  const { submission, kycStatus, rejectReason } = operator;
+  const ownerName = useUserName(operator.userId);
+  const isVerified = kycStatus === 'verified';
   const documentLabels = [t('business.identityDocument'), t('business.registrationDocument')];
   return (
     <>
-      <ScrollBody>
-        <Row>
-          <Pill
-            tone={isVerified ? 'green' : 'orange'}
-            label={t(`kycStatus.${operator.kycStatus}`)}
-          />
-        </Row>
-        <RepeatWarning operator={operator} />
-        {submission && (
-          <BusinessFacts title={t('admin.submittedDetails')} details={submission.details} />
-        )}
-        {(isVerified || !submission) && (
-          <BusinessFacts title={t('admin.currentDetails')} details={operator} />
-        )}
-        {(submission?.details ?? operator).docUrls.map((fileId, index) => (
-          <Card key={index} title={documentLabels[index]}>
-            <DocumentPreview fileId={fileId} label={documentLabels[index] ?? ''} />
-          </Card>
-        ))}
-        {isVerified && <RevokeButton operatorId={operator.id} />}
-      </ScrollBody>
+      <Card>
+        <SplitRow
+          accessory={<Pill tone={STATUS_TONES[kycStatus]} label={t(`kycStatus.${kycStatus}`)} />}
+        >
+          <IconFact icon="person" label={t('admin.owner')} value={ownerName ?? '–'} />
+        </SplitRow>
+        {rejectReason !== null && <Text>{rejectReason}</Text>}
+      </Card>
+      <RepeatWarning operator={operator} />
       {submission && (
-        <DecisionBar operatorId={operator.id} submissionId={submission.id} onDecided={onDecided} />
+        <BusinessFacts title={t('admin.submittedDetails')} details={submission.details} />
       )}
+      {(isVerified || !submission) && (
+        <BusinessFacts title={t('admin.currentDetails')} details={operator} />
+      )}
+      {(submission?.details ?? operator).docUrls.map((fileId, index) => (
+        <Card key={index} title={documentLabels[index]}>
+          <DocumentPreview key={fileId} fileId={fileId} label={documentLabels[index] ?? ''} />
+        </Card>
+      ))}
+      {isVerified && <RevokeButton operatorId={operator.id} />}
     </>
   );
 }
@@ -114,16 +123,39 @@ export function OperatorReviewScreen({
   navigation,
 }: PageProps<'OperatorReview'>): ReactNode {
   const { operatorId } = route.params;
-  // Fetched once per visit, so the details never change under the admin's eyes before a decision.
-  const { data, error, refetch } = useQuery({
-    queryKey: ['operatorReview', operatorId],
-    queryFn: async () => (await getClient()).operators.fetchOperator(operatorId),
-    staleTime: Infinity,
-    gcTime: 0,
-  });
+  const { resource, showNewSubmission } = useReviewedOperator(operatorId);
+
+  function leaveWithToast(message: string): void {
+    showToast(message);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
-    <ResourcePage title={t('admin.reviewTitle')} resource={{ data, error, refresh: refetch }}>
-      {(operator) => <OperatorReview operator={operator} onDecided={() => navigation.goBack()} />}
+    <ResourcePage title={t('admin.reviewTitle')} resource={resource}>
+      {(operator) => (
+        <>
+          <ScrollBody>
+            <StaleBanner resource={resource} />
+            <OperatorDetails operator={operator} />
+          </ScrollBody>
+          {showNewSubmission && (
+            <StickyBar>
+              <Column grow>
+                <Banner tone="orange" icon="refresh" message={t('errors.submission_changed')}>
+                  <Button isCompact label={t('admin.showNewDetails')} onPress={showNewSubmission} />
+                </Banner>
+              </Column>
+            </StickyBar>
+          )}
+          {!showNewSubmission && operator.submission && (
+            <DecisionBar
+              operatorId={operatorId}
+              submissionId={operator.submission.id}
+              onDecided={leaveWithToast}
+            />
+          )}
+        </>
+      )}
     </ResourcePage>
   );
 }

@@ -4,14 +4,18 @@ import {
   getRegionFormValues,
   getRouteFormValues,
   LISTING_LIMITS,
+  type Category,
   type ListingFormValues,
 } from '@goreto/core';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Card } from '../../components';
-import { ChoiceField, Field, PickerRow, TextField, type ActionForm } from '../../components/forms';
+import { Card, Column } from '../../components';
+import { Field, PickerRow, TextField, type ActionForm } from '../../components/forms';
+import { CATEGORY_STYLES } from '../listings/categoryStyles';
+import { Tiles } from '../operator/Tiles';
 import { PlaceSheet } from '../places/PlaceSheet';
+import { getDefaultStartTime } from './getDefaultStartTime';
 
 export function BasicsStep({ form }: { form: ActionForm<ListingFormValues> }): ReactNode {
   const { control } = form;
@@ -25,6 +29,12 @@ export function BasicsStep({ form }: { form: ActionForm<ListingFormValues> }): R
   const placeLabel = t(isTrek ? 'wizard.routeOrRegion' : 'wizard.place');
   const routeName = isTrek ? findKnownRoute(routeId)?.name : undefined;
 
+  function changeCategory(newCategory: Category): void {
+    if (form.getValues('startTime') === getDefaultStartTime(category))
+      form.setValue('startTime', getDefaultStartTime(newCategory));
+    form.setValue('category', newCategory);
+  }
+
   function fillValues(values: Partial<ListingFormValues>): void {
     for (const [name, value] of Object.entries(values))
       form.setValue(name as keyof ListingFormValues, value, { shouldValidate: true });
@@ -33,13 +43,19 @@ export function BasicsStep({ form }: { form: ActionForm<ListingFormValues> }): R
 
   return (
     <Card gap="lg">
-      <ChoiceField
-        control={control}
-        name="category"
-        label={t('wizard.category')}
-        options={CATEGORIES}
-        getLabel={(option) => t(`category.${option}`)}
-      />
+      <Field label={t('wizard.category')}>
+        <Column role="radiogroup">
+          <Tiles
+            columnCount={3}
+            tiles={CATEGORIES.map((option) => ({
+              ...CATEGORY_STYLES[option],
+              label: t(`category.${option}`),
+              isSelected: option === category,
+              onPress: () => changeCategory(option),
+            }))}
+          />
+        </Column>
+      </Field>
       <Field error={fieldState.error}>
         <PickerRow
           label={placeLabel}

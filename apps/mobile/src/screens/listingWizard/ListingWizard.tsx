@@ -8,6 +8,7 @@ import { shrinkPhoto } from '../../device/photos';
 import { useUploadQueue } from '../uploads/useUploadQueue';
 import { BasicsStep } from './BasicsStep';
 import { DetailsStep } from './DetailsStep';
+import { getDefaultStartTime } from './getDefaultStartTime';
 import { removeListingDraft, saveListingDraft } from './listingDrafts';
 import { PhotosStep } from './PhotosStep';
 import { PriceStep } from './PriceStep';
@@ -17,8 +18,8 @@ import { ReviewStep } from './ReviewStep';
 const BLANK_VALUES: Omit<ListingFormValues, 'region'> = {
   category: 'trek', title: '', description: '', routeId: null, placeName: '', lat: '', lon: '',
   altitudeM: '', days: 1, difficulty: 'moderate', maxAltitudeM: '', bestMonths: [],
-  route: [{ place: '', sleepAltitudeM: '' }], price: '', startTime: '07:00', meetingPoint: '',
-  inclusionKinds: [], inclusions: '', photos: [],
+  route: [{ place: '', sleepAltitudeM: '' }], price: '', startTime: getDefaultStartTime('trek'),
+  meetingPoint: '', inclusionKinds: [], inclusions: '', photos: [],
 };
 
 async function uploadPhoto(uri: string, onProgress: (fraction: number) => void): Promise<string> {
@@ -57,13 +58,12 @@ export function ListingWizard({
     onUploaded: (photoId) =>
       form.setValue('photos', [...new Set([...form.getValues('photos'), photoId])]),
   });
-  const pendingPhotoCount = uploadQueue.pendingUris.length;
 
   return (
     <Wizard
       form={form}
       submitLabel={t('wizard.save')}
-      isSubmitDisabled={pendingPhotoCount > 0}
+      isSubmitDisabled={uploadQueue.pendingUris.length > 0}
       steps={[
         {
           label: t('wizard.steps.basics'),
@@ -102,7 +102,7 @@ export function ListingWizard({
           label: t('wizard.steps.review'),
           icon: 'eye',
           fields: [],
-          content: <ReviewStep control={form.control} pendingPhotoCount={pendingPhotoCount} />,
+          content: <ReviewStep control={form.control} queue={uploadQueue} />,
         },
       ]}
     />

@@ -6,6 +6,7 @@ import { Header, IconButton, Page, ResourceFallback, ScrollBody } from '../../co
 import type { PageProps } from '../../navigation/routes';
 import { confirmDiscard } from '../../navigation/useLeaveWarning';
 import { useListing } from '../listings/useListing';
+import { clearUploadQueue } from '../uploads/useUploadQueue';
 import { getListingDraft, removeListingDraft } from './listingDrafts';
 import { ListingWizard } from './ListingWizard';
 
@@ -18,6 +19,7 @@ export function ListingWizardScreen({ route, navigation }: PageProps<'ListingWiz
   async function discardDraft(): Promise<void> {
     if (!(await confirmDiscard())) return;
     removeListingDraft(listingId);
+    clearUploadQueue(listingId);
     navigation.goBack();
   }
 
@@ -26,7 +28,12 @@ export function ListingWizardScreen({ route, navigation }: PageProps<'ListingWiz
       <Header
         title={t(resource.data ? 'wizard.editTitle' : 'wizard.newTitle')}
         actions={
-          <IconButton icon="trash-outline" label={t('common.discard')} onPress={discardDraft} />
+          <IconButton
+            // On a saved listing, a trash icon would read as deleting the listing.
+            icon={resource.data ? 'arrow-undo-outline' : 'trash-outline'}
+            label={t('common.discard')}
+            onPress={discardDraft}
+          />
         }
       />
       {route.params?.listingId && !values ? (

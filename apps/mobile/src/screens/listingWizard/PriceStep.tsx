@@ -1,24 +1,17 @@
-import { INCLUSION_KINDS, isStay, parseRupees, type ListingFormValues } from '@goreto/core';
+import { INCLUSION_KINDS, isStay, type ListingFormValues } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { Card } from '../../components';
 import { ChoiceField, DateTimeField, TextField } from '../../components/forms';
+import { PriceField } from './PriceField';
 
 export function PriceStep({ control }: { control: Control<ListingFormValues> }): ReactNode {
-  const [category, price] = useWatch({ control, name: ['category', 'price'] });
-  const pricePaisa = parseRupees(price);
+  const category = useWatch({ control, name: 'category' });
   return (
     <>
       <Card gap="lg">
-        <TextField
-          control={control}
-          name="price"
-          label={t('wizard.price')}
-          hint={pricePaisa ? t('wizard.pricePreview', { pricePaisa }) : t('wizard.priceHint')}
-          icon="pricetag-outline"
-          inputMode="decimal"
-        />
+        <PriceField control={control} name="price" />
         <DateTimeField
           control={control}
           name="startTime"

@@ -2,34 +2,29 @@ import { buildListing, listingFormSchema, type ListingFormValues } from '@goreto
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { Banner, Card, FactRow } from '../../components';
+import { Card, FactRow } from '../../components';
 import { formatMoney } from '../../i18n/format';
 import { Gallery } from '../listings/Gallery';
 import { InclusionsCard } from '../listings/InclusionsCard';
 import { AboutCard, ListingHeadline } from '../listings/ListingOverview';
 import { RouteCard } from '../listings/RouteCard';
+import { UploadStatus } from '../uploads/UploadStatus';
+import type { UploadQueue } from '../uploads/useUploadQueue';
 
 const PREVIEW_IDENTITY = { id: 'preview', operatorId: '', operatorName: '' };
 
 /** The listing as travellers will see it. */
 export function ReviewStep({
   control,
-  pendingPhotoCount,
+  queue,
 }: {
   control: Control<ListingFormValues>;
-  pendingPhotoCount: number;
+  queue: UploadQueue;
 }): ReactNode {
   const listing = buildListing(PREVIEW_IDENTITY, listingFormSchema.parse(useWatch({ control })), 0);
   return (
     <>
-      {pendingPhotoCount > 0 && (
-        <Banner
-          tone="orange"
-          icon="cloud-upload"
-          title={t('uploads.waiting', { count: pendingPhotoCount })}
-          message={t('wizard.finishPhotos')}
-        />
-      )}
+      <UploadStatus queue={queue} />
       <Gallery photoIds={listing.photos} />
       <ListingHeadline listing={listing} />
       <Card isCompact>

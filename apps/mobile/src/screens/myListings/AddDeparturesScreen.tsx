@@ -15,10 +15,14 @@ import { useToday } from '../../data/useNow';
 import { useLanguage } from '../../i18n/language';
 import type { PageProps } from '../../navigation/routes';
 import { showToast } from '../../stores/toast';
+import { useListing } from '../listings/useListing';
+import { OwnListingSummary } from './OwnListingSummary';
 
 export function AddDeparturesScreen({ route, navigation }: PageProps<'AddDepartures'>): ReactNode {
   const weekdayNames = WEEKDAY_NAMES[useLanguage()];
   const today = useToday();
+  const { listingId } = route.params;
+  const listing = useListing(listingId).data;
   const form = useActionForm({
     schema: departureSeriesSchema,
     defaultValues: {
@@ -31,7 +35,7 @@ export function AddDeparturesScreen({ route, navigation }: PageProps<'AddDepartu
     async onSubmit(values) {
       const { addedCount } = await callAction('catalogue.addDepartures', {
         ...values,
-        listingId: route.params.listingId,
+        listingId,
       });
       showToast(t('myDepartures.added', { count: addedCount }));
       navigation.goBack();
@@ -43,6 +47,11 @@ export function AddDeparturesScreen({ route, navigation }: PageProps<'AddDepartu
     <Page>
       <Header title={t('myDepartures.add')} />
       <FormBody form={form} submitLabel={t('myDepartures.save')}>
+        {listing && (
+          <Card isCompact>
+            <OwnListingSummary listing={listing} />
+          </Card>
+        )}
         <Card gap="lg">
           <ChoiceField
             control={control}

@@ -1,73 +1,55 @@
-import { MAX_CAPACITY, type Departure } from '@goreto/core';
+import { isLive, sumBy, type Booking, type Departure } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Button, Card, IconButton, Row, SplitRow, Text } from '../../components';
+import { Button, Card, Row } from '../../components';
 import { ReasonButton } from '../../components/forms';
 import { callAction } from '../../data/client';
+import type { Resource } from '../../data/resource';
 import { useTask } from '../../data/useTask';
+import { CapacityForm } from './CapacityForm';
 
-type DepartureChanges = { capacity: number } | { status: 'open' | 'closed' | 'archived' };
+interface StatusButtonProps {
+  departureId: string;
+  status: 'open' | 'closed' | 'archived';
+  label: string;
+}
+
+function StatusButton({ label, ...input }: StatusButtonProps): ReactNode {
+  const { run, isRunning } = useTask(() => callAction('catalogue.updateDeparture', input));
+  return <Button grow isCompact variant="neutral" label={label} isBusy={isRunning} onPress={run} />;
+}
 
 export function DepartureActionsCard({
   departure,
-  refundPaisa,
+  bookings,
 }: {
   departure: Departure;
-  refundPaisa: number;
+  bookings: Resource<Booking[]>;
 }): ReactNode {
   const { id: departureId, capacity, seatsTaken, status } = departure;
-  const { run: update, isRunning } = useTask((changes: DepartureChanges) =>
-    callAction('catalogue.updateDeparture', { departureId, ...changes }),
-  );
-  const label = t('myDepartures.capacity');
-  const stepper = (
-    <Row gap="lg">
-      <IconButton
-        icon="remove"
-        fill="primaryTint"
-        color="primary"
-        label={t('common.decrease', { label })}
-        isDisabled={isRunning || capacity <= seatsTaken}
-        onPress={() => update({ capacity: capacity - 1 })}
-      />
-      <Text variant="section">{capacity}</Text>
-      <IconButton
-        icon="add"
-        fill="primary"
-        color="inverse"
-        label={t('common.increase', { label })}
-        isDisabled={isRunning || capacity >= MAX_CAPACITY}
-        onPress={() => update({ capacity: capacity + 1 })}
-      />
-    </Row>
-  );
+  const refundPaisa = sumBy(bookings.data?.filter(isLive) ?? [], ({ paidPaisa }) => paidPaisa);
   return (
     <Card>
-      <SplitRow accessory={stepper}>
-        <Text variant="strong">{label}</Text>
-        <Text variant="caption">{t('myDepartures.walkInHint')}</Text>
-      </SplitRow>
+      <CapacityForm key={capacity} departure={departure} />
       <Row wrap>
-        <Button
-          grow
-          isCompact
-          variant="neutral"
+        <StatusButton
+          departureId={departureId}
+          status={status === 'open' ? 'closed' : 'open'}
           label={t(status === 'open' ? 'myDepartures.closeSales' : 'myDepartures.openSales')}
-          onPress={() => update({ status: status === 'open' ? 'closed' : 'open' })}
         />
         {seatsTaken === 0 && status !== 'archived' && (
-          <Button
-            grow
-            isCompact
-            variant="neutral"
+          <StatusButton
+            departureId={departureId}
+            status="archived"
             label={t('myListings.archive')}
-            onPress={() => update({ status: 'archived' })}
           />
         )}
         {seatsTaken > 0 && (
           <ReasonButton
             grow
             isCompact
+            // The sheet states the refund, which a missing or saved list would understate.
+            isDisabled={!bookings.isFromServer}
             label={t('myDepartures.cancel')}
             sheet={{
               title: t('myDepartures.cancelTitle'),

@@ -2,14 +2,16 @@ import { toListingFormValues, type Listing, type ListingStatus } from '@goreto/c
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
-import { Banner, Button, Card, Chip, ChipRow } from '../../components';
+import { useState, type ReactNode } from 'react';
+import { Banner, Button, Card } from '../../components';
 import { callAction } from '../../data/client';
 import { useTask } from '../../data/useTask';
 import { askConfirmation } from '../../stores/dialog';
 import { showListing } from '../listings/useListing';
 import { saveListingDraft } from '../listingWizard/listingDrafts';
+import { Tiles, type Tile } from '../operator/Tiles';
 import { OwnListingSummary } from './OwnListingSummary';
+import { PriceSheet } from './PriceSheet';
 
 async function changeStatus(listing: Listing, status: ListingStatus): Promise<void> {
   const isConfirmed =
@@ -24,8 +26,14 @@ async function changeStatus(listing: Listing, status: ListingStatus): Promise<vo
     await callAction('catalogue.setListingStatus', { listingId: listing.id, status });
 }
 
-export function ListingActionsCard({ listing }: { listing: Listing }): ReactNode {
+interface ListingActionsCardProps {
+  listing: Listing;
+  isFromServer: boolean;
+}
+
+export function ListingActionsCard({ listing, isFromServer }: ListingActionsCardProps): ReactNode {
   const navigation = useNavigation();
+  const [isPriceSheetOpen, setIsPriceSheetOpen] = useState(false);
   const statusTask = useTask((status: ListingStatus) => changeStatus(listing, status));
 
   function duplicateListing(): void {
@@ -35,6 +43,47 @@ export function ListingActionsCard({ listing }: { listing: Listing }): ReactNode
       title: t('myListings.copyTitle', { title: listing.title }),
     });
     navigation.navigate('ListingWizard', { listingId });
+  }
+
+  const tiles: Tile[] = [
+    {
+      icon: 'create',
+      tone: 'green',
+      label: t('common.edit'),
+      onPress: () => navigation.navigate('ListingWizard', { listingId: listing.id }),
+    },
+    {
+      icon: 'pricetag',
+      tone: 'orange',
+      label: t('myListings.changePrice'),
+      // The sheet saves the whole listing, so an offline copy would undo newer edits.
+      isDisabled: !isFromServer,
+      onPress: () => setIsPriceSheetOpen(true),
+    },
+    {
+      icon: 'eye',
+      tone: 'blue',
+      label: t('myListings.preview'),
+      onPress: () => showListing(listing),
+    },
+    { icon: 'copy', tone: 'purple', label: t('myListings.duplicate'), onPress: duplicateListing },
+  ];
+  const statusTile = { tone: 'grey', isDisabled: statusTask.isRunning } as const;
+  if (listing.status === 'published') {
+    tiles.push({
+      ...statusTile,
+      icon: 'eye-off',
+      label: t('myListings.unpublish'),
+      onPress: () => statusTask.run('draft'),
+    });
+  }
+  if (listing.status !== 'archived') {
+    tiles.push({
+      ...statusTile,
+      icon: 'archive',
+      label: t('myListings.archive'),
+      onPress: () => statusTask.run('archived'),
+    });
   }
 
   return (
@@ -48,39 +97,16 @@ export function ListingActionsCard({ listing }: { listing: Listing }): ReactNode
           message={listing.unpublishReason}
         />
       )}
-      <ChipRow>
-        <Chip
-          icon="create-outline"
-          label={t('common.edit')}
-          onPress={() => navigation.navigate('ListingWizard', { listingId: listing.id })}
-        />
-        <Chip
-          icon="eye-outline"
-          label={t('myListings.preview')}
-          onPress={() => showListing(listing)}
-        />
-        <Chip icon="copy-outline" label={t('myListings.duplicate')} onPress={duplicateListing} />
-        {listing.status === 'published' && (
-          <Chip
-            icon="eye-off-outline"
-            label={t('myListings.unpublish')}
-            onPress={() => statusTask.run('draft')}
-          />
-        )}
-        {listing.status !== 'archived' && (
-          <Chip
-            icon="archive-outline"
-            label={t('myListings.archive')}
-            onPress={() => statusTask.run('archived')}
-          />
-        )}
-      </ChipRow>
+      <Tiles columnCount={3} tiles={tiles} />
       {listing.status !== 'published' && (
         <Button
           label={t('myListings.publish')}
           isBusy={statusTask.isRunning}
           onPress={() => statusTask.run('published')}
         />
+      )}
+      {isPriceSheetOpen && (
+        <PriceSheet listing={listing} onClose={() => setIsPriceSheetOpen(false)} />
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import { isLive, sumBy, type Booking } from '@goreto/core';
+import type { Booking } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import {
@@ -20,9 +20,10 @@ import { CallRow } from '../bookings/CallRow';
 import { GuestLines } from '../bookings/GuestsCard';
 import { StatusPill } from '../bookings/StatusPill';
 import { useDeparture } from '../departures/useDeparture';
+import { useListing } from '../listings/useListing';
 import { DepartureActionsCard } from './DepartureActionsCard';
+import { DepartureSummary } from './DepartureSummary';
 import { formatGuestCsv } from './formatGuestCsv';
-import { DepartureSummary } from './ManageListingScreen';
 
 function PartyCard({ booking, onOpen }: { booking: Booking; onOpen(): void }): ReactNode {
   return (
@@ -49,6 +50,8 @@ export function ManageDepartureScreen({
   const resource = useLiveQuery<Booking[]>(['guestList', departureId], (client, observer) =>
     client.operators.watchDepartureBookings(operatorId, departureId, observer),
   );
+  const departureResource = useDeparture(departureId);
+  const listing = useListing(departureResource.data?.listingId).data;
   const bookings = resource.data ?? [];
   const shareTask = useTask((startDate: string) =>
     getServices().sharing.shareFile({
@@ -58,7 +61,7 @@ export function ManageDepartureScreen({
     }),
   );
   return (
-    <ResourcePage title={t('myDepartures.title')} resource={useDeparture(departureId)}>
+    <ResourcePage title={t('myDepartures.title')} resource={departureResource}>
       {(departure) => (
         <RecordList
           resource={resource}
@@ -71,18 +74,20 @@ export function ManageDepartureScreen({
           empty={{
             icon: 'people',
             title: t('myDepartures.noGuestsTitle'),
-            message: t('myDepartures.noGuestsMessage'),
+            message: t(
+              departure.status === 'cancelled'
+                ? 'myDepartures.guestsRefunded'
+                : 'myDepartures.noGuestsMessage',
+            ),
           }}
           header={
             <>
-              <Card title={bookings[0]?.trip.title}>
+              <Card title={listing?.title ?? bookings[0]?.trip.title}>
                 <DepartureSummary departure={departure} />
+                {departure.cancelReason !== null && <Text>{departure.cancelReason}</Text>}
               </Card>
               {departure.status !== 'cancelled' && (
-                <DepartureActionsCard
-                  departure={departure}
-                  refundPaisa={sumBy(bookings.filter(isLive), ({ paidPaisa }) => paidPaisa)}
-                />
+                <DepartureActionsCard departure={departure} bookings={resource} />
               )}
               <SectionHeading
                 title={t('myDepartures.guestList')}

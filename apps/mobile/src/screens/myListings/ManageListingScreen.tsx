@@ -1,44 +1,17 @@
 import { isStay, type Departure } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import {
-  Card,
-  Pill,
-  RecordList,
-  ResourcePage,
-  SectionHeading,
-  SplitRow,
-  Text,
-  Touchable,
-} from '../../components';
+import { Card, RecordList, ResourcePage, SectionHeading, Touchable } from '../../components';
 import { useLiveList } from '../../data/useLiveQuery';
 import { useToday } from '../../data/useNow';
-import { formatBothCalendars } from '../../i18n/format';
 import type { PageProps } from '../../navigation/routes';
 import { useListing } from '../listings/useListing';
+import { DepartureSummary } from './DepartureSummary';
 import { ListingActionsCard } from './ListingActionsCard';
-import { OccupancyBar } from './OccupancyBar';
-
-export function DepartureSummary({ departure }: { departure: Departure }): ReactNode {
-  return (
-    <>
-      <SplitRow
-        accessory={
-          <Pill
-            tone={departure.status === 'open' ? 'green' : 'grey'}
-            label={t(`myDepartures.status.${departure.status}`)}
-          />
-        }
-      >
-        <Text variant="strong">{formatBothCalendars(departure.startDate)}</Text>
-      </SplitRow>
-      <OccupancyBar departure={departure} />
-    </>
-  );
-}
 
 export function ManageListingScreen({ route, navigation }: PageProps<'ManageListing'>): ReactNode {
   const { listingId } = route.params;
+  const resource = useListing(listingId);
   const fromDate = useToday();
   const departures = useLiveList<Departure>(
     ['ownDepartures', listingId],
@@ -54,13 +27,13 @@ export function ManageListingScreen({ route, navigation }: PageProps<'ManageList
     onPress: () => navigation.navigate('AddDepartures', { listingId }),
   } as const;
   return (
-    <ResourcePage title={t('myListings.manage')} resource={useListing(listingId)}>
+    <ResourcePage title={t('myListings.manage')} resource={resource}>
       {(listing) => (
         <RecordList
           resource={departures}
           header={
             <>
-              <ListingActionsCard listing={listing} />
+              <ListingActionsCard listing={listing} isFromServer={resource.isFromServer === true} />
               <SectionHeading
                 title={t(isStay(listing.category) ? 'departures.checkInDates' : 'departures.title')}
                 action={addAction}

@@ -1,21 +1,16 @@
-import type { Listing } from '@goreto/core';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, ListRow, RecordList, Touchable } from '../../components';
-import { useLiveList } from '../../data/useLiveQuery';
 import { TabPage } from '../../navigation/TabPage';
-import { useUser } from '../../stores/session';
 import { useListingDrafts } from '../listingWizard/listingDrafts';
 import { OwnListingSummary } from './OwnListingSummary';
+import { useOwnListings } from './useOwnListings';
 
 export function MyListingsScreen(): ReactNode {
   const navigation = useNavigation();
-  const operatorId = useUser().id;
   const drafts = useListingDrafts();
-  const listings = useLiveList<Listing>(['myListings'], (client, ...page) =>
-    client.operators.watchListings({ operatorId }, ...page),
-  );
+  const listings = useOwnListings();
   return (
     <TabPage title={t('myListings.title')}>
       <RecordList
@@ -26,7 +21,11 @@ export function MyListingsScreen(): ReactNode {
               icon="create"
               tone="orange"
               title={title || t('myListings.untitled')}
-              subtitle={t('myListings.unfinished')}
+              subtitle={t(
+                listings.data?.some(({ id }) => id === listingId)
+                  ? 'myListings.unsavedChanges'
+                  : 'myListings.unfinished',
+              )}
               onPress={() => navigation.navigate('ListingWizard', { listingId })}
             />
           </Card>

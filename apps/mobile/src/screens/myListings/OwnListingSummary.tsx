@@ -6,6 +6,7 @@ import { useToday } from '../../data/useNow';
 import { formatLength, formatMoney, joinFacts } from '../../i18n/format';
 import type { Tone } from '../../theme';
 import { TripSummary } from '../listings/TripSummary';
+import { hasOpenDates } from './hasOpenDates';
 
 const STATUS_TONES: Record<ListingStatus, Tone> = {
   draft: 'orange',
@@ -15,8 +16,7 @@ const STATUS_TONES: Record<ListingStatus, Tone> = {
 
 export function OwnListingSummary({ listing }: { listing: Listing }): ReactNode {
   const today = useToday();
-  const needsDates =
-    listing.status === 'published' && !listing.lastOpenDates.some((date) => date >= today);
+  const needsDates = listing.status === 'published' && !hasOpenDates(listing, today);
   return (
     <TripSummary
       photoId={listing.photos[0]}

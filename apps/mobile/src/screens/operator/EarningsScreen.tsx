@@ -8,12 +8,14 @@ import {
   Column,
   FactRow,
   Header,
+  HeroCard,
   Page,
   Pill,
   RecordList,
   ResourceFallback,
   SectionHeading,
   SplitRow,
+  StaleBanner,
   Text,
   Touchable,
 } from '../../components';
@@ -21,24 +23,46 @@ import { useLiveList } from '../../data/useLiveQuery';
 import { useNow } from '../../data/useNow';
 import { formatDay, formatInstant, formatMoney, joinFacts } from '../../i18n/format';
 import { useUser } from '../../stores/session';
+import { useOperator } from '../verification/useOperator';
 import { useStatement } from './useStatement';
 
-function StatementCard(): ReactNode {
+interface StatementCardsProps {
+  operatorId: string;
+  /** The enclosing list already says that the page is a saved copy. */
+  hasListBanner: boolean;
+}
+
+function StatementCards({ operatorId, hasListBanner }: StatementCardsProps): ReactNode {
+  const operator = useOperator(operatorId).data;
   const resource = useStatement();
   const statement = resource.data;
   if (!statement) return <ResourceFallback resource={resource} placeholderRowCount={2} />;
   return (
-    <Card title={t('operator.statement')} icon="wallet" gap="sm">
-      {STATEMENT_LINES.map((line) => (
-        <FactRow
-          key={line}
-          label={t(`statement.${line}`)}
-          value={formatMoney(statement[line])}
-          isTotal={line === 'owedPaisa'}
-        />
-      ))}
-      <Text variant="caption">{t('operator.statementNote')}</Text>
-    </Card>
+    <>
+      {!hasListBanner && <StaleBanner resource={resource} />}
+      <HeroCard>
+        <Text color="onForest">{t('operator.owedToYou')}</Text>
+        <Text variant="display" color="inverse">
+          {formatMoney(statement.owedPaisa)}
+        </Text>
+        {operator && (
+          <Text variant="caption" color="onForest">
+            {t('operator.paidInto', { payoutAccount: operator.payoutAccount })}
+          </Text>
+        )}
+      </HeroCard>
+      <Card title={t('operator.statement')} icon="wallet" gap="sm">
+        {STATEMENT_LINES.map((line) => (
+          <FactRow
+            key={line}
+            label={t(`statement.${line}`)}
+            value={formatMoney(statement[line])}
+            isTotal={line === 'owedPaisa'}
+          />
+        ))}
+        <Text variant="caption">{t('operator.statementNote')}</Text>
+      </Card>
+    </>
   );
 }
 
@@ -110,7 +134,10 @@ export function EarningsScreen(): ReactNode {
         }}
         header={
           <>
-            <StatementCard />
+            <StatementCards
+              operatorId={operatorId}
+              hasListBanner={Boolean(entries.error && entries.data?.length)}
+            />
             <PayoutsCard operatorId={operatorId} />
             <SectionHeading title={t('operator.byBooking')} />
           </>

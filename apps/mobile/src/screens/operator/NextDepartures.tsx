@@ -3,11 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, EmptyState, ResourceFallback, SectionHeading, Touchable } from '../../components';
-import { useLiveQuery } from '../../data/useLiveQuery';
-import { useToday } from '../../data/useNow';
+import type { Resource } from '../../data/resource';
 import { formatBothCalendars } from '../../i18n/format';
 import { openTab } from '../../navigation/navigationRef';
-import { useUser } from '../../stores/session';
 import { useDeparture } from '../departures/useDeparture';
 import { TripSummary } from '../listings/TripSummary';
 import { OccupancyBar } from '../myListings/OccupancyBar';
@@ -37,14 +35,7 @@ function NextDepartureCard({
 }
 
 /** The soonest departures that have confirmed guests. */
-export function NextDepartures(): ReactNode {
-  const operatorId = useUser().id;
-  const today = useToday();
-  const resource = useLiveQuery<Booking[]>(
-    ['nextBookings'],
-    (client, observer) => client.operators.watchNextBookings(operatorId, today, observer),
-    today,
-  );
+export function NextDepartures({ resource }: { resource: Resource<Booking[]> }): ReactNode {
   const bookingsByDeparture = new Map(
     resource.data?.map((booking) => [booking.departureId, booking]),
   );

@@ -1,8 +1,10 @@
+import type { Booking } from '@goreto/core';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import {
   Banner,
+  Button,
   Column,
   FigureStrip,
   HeroCard,
@@ -15,6 +17,7 @@ import {
   Text,
   Touchable,
 } from '../../components';
+import type { Resource } from '../../data/resource';
 import { formatMoney } from '../../i18n/format';
 import { openTab } from '../../navigation/navigationRef';
 import { TabHeader } from '../../navigation/TabHeader';
@@ -24,6 +27,9 @@ import { useBookingList } from '../bookings/useBookingList';
 import { useOperator } from '../verification/useOperator';
 import { VerificationBanner } from '../verification/VerificationBanner';
 import { NextDepartures } from './NextDepartures';
+import { SetupChecklist } from './SetupChecklist';
+import { Shortcuts } from './Shortcuts';
+import { useNextBookings } from './useNextBookings';
 import { useStatement } from './useStatement';
 
 const SHOWN_BOOKING_COUNT = 3;
@@ -42,8 +48,7 @@ function EarningsStrip(): ReactNode {
   );
 }
 
-function WaitingBookings(): ReactNode {
-  const resource = useBookingList('operatorId', 'waiting');
+function WaitingBookings({ resource }: { resource: Resource<Booking[]> }): ReactNode {
   return (
     <>
       <SectionHeading
@@ -57,6 +62,20 @@ function WaitingBookings(): ReactNode {
       {resource.data?.slice(0, SHOWN_BOOKING_COUNT).map((booking) => (
         <BookingCard key={booking.id} booking={booking} />
       ))}
+    </>
+  );
+}
+
+function Agenda({ isVerified }: { isVerified: boolean }): ReactNode {
+  const waitingBookings = useBookingList('operatorId', 'waiting');
+  const nextBookings = useNextBookings();
+  // The checklist reads the listings, which an operator with bookings does not need here.
+  const hasNoBookings = waitingBookings.data?.length === 0 && nextBookings.data?.length === 0;
+  return (
+    <>
+      {hasNoBookings && <SetupChecklist isVerified={isVerified} />}
+      {isVerified && <WaitingBookings resource={waitingBookings} />}
+      {isVerified && <NextDepartures resource={nextBookings} />}
     </>
   );
 }
@@ -87,12 +106,18 @@ export function OperatorHomeScreen(): ReactNode {
               </Column>
             </HeroCard>
             {(operator.submission !== null || operator.rejectReason !== null) && (
-              <Touchable onPress={() => navigation.navigate('Verification')}>
-                <VerificationBanner operator={operator} />
-              </Touchable>
+              <VerificationBanner operator={operator}>
+                {operator.rejectReason !== null && (
+                  <Button
+                    isCompact
+                    label={t('verification.resubmit')}
+                    onPress={() => navigation.navigate('Verification')}
+                  />
+                )}
+              </VerificationBanner>
             )}
-            <WaitingBookings />
-            <NextDepartures />
+            {operator.kycStatus === 'verified' && <Shortcuts operatorId={operator.id} />}
+            <Agenda isVerified={operator.kycStatus === 'verified'} />
           </>
         )}
       </ResourceBody>

@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, Column, ProgressBar, Row, Text } from '../../components';
-import { describeError } from '../../i18n/describeError';
+import { Button, Column, Row, Text } from '../../components';
 import { colors, radii, spacing } from '../../theme';
+import { UploadStatus } from './UploadStatus';
 import type { UploadQueue } from './useUploadQueue';
 
 interface UploadBoxProps {
@@ -16,37 +16,7 @@ interface UploadBoxProps {
 
 /** Offers the camera and the gallery, then shows the upload's progress or failure. */
 export function UploadBox({ queue, subject, hint, maxCount }: UploadBoxProps): ReactNode {
-  const count = queue.pendingUris.length;
-  if (queue.progress !== null) {
-    const label = t('uploads.progress', { count, percent: Math.round(queue.progress * 100) });
-    return (
-      <Column accessible role="progressbar" aria-label={label} gap="sm" style={styles.box}>
-        <Text variant="strong">{label}</Text>
-        <ProgressBar fraction={queue.progress} />
-      </Column>
-    );
-  }
-  if (count > 0) {
-    return (
-      <Banner
-        tone="red"
-        icon="cloud-upload"
-        title={t('uploads.waiting', { count })}
-        message={queue.error ? describeError(queue.error) : t('uploads.interrupted')}
-      >
-        <Row wrap>
-          <Button grow isCompact label={t('common.tryAgain')} onPress={queue.resumeUploads} />
-          <Button
-            grow
-            isCompact
-            variant="neutral"
-            label={t('uploads.skip')}
-            onPress={queue.discardFirst}
-          />
-        </Row>
-      </Banner>
-    );
-  }
+  if (queue.pendingUris.length > 0) return <UploadStatus queue={queue} />;
   return (
     <Column gap="md" style={styles.box}>
       <Text variant="caption" align="center">

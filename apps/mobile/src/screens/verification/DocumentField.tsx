@@ -1,6 +1,6 @@
 import type { BusinessDetails } from '@goreto/core';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '../../components';
 import { Field, type BoundFieldProps } from '../../components/forms';
@@ -25,12 +25,20 @@ export function DocumentField({
   hint = '',
 }: BoundFieldProps<BusinessDetails>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const queue = useUploadQueue({ name, upload: uploadDocument, onUploaded: field.onChange });
+  const [localUri, setLocalUri] = useState<string>();
+  const queue = useUploadQueue({
+    name,
+    upload: uploadDocument,
+    onUploaded(fileId, uri) {
+      setLocalUri(uri);
+      field.onChange(fileId);
+    },
+  });
   return (
-    <Field label={label} error={fieldState.error}>
+    <Field label={label} error={queue.pendingUris.length > 0 ? undefined : fieldState.error}>
       {field.value ? (
         <>
-          <DocumentPreview fileId={String(field.value)} label={label} />
+          <DocumentPreview fileId={String(field.value)} label={label} localUri={localUri} />
           <Button
             isCompact
             variant="text"

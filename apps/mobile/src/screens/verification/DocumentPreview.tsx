@@ -1,85 +1,85 @@
+import { MINUTE_MS } from '@goreto/core';
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { HeaderBar, IconButton, Page, ResourceFallback, Text, Touchable } from '../../components';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Banner, Button, Touchable } from '../../components';
 import { callAction } from '../../data/client';
 import { colors, radii } from '../../theme';
+import { DocumentViewer } from './DocumentViewer';
 
-const MAX_ZOOM = 4;
+/** Half of a signed link's lifetime. */
+const LINK_STALE_TIME_MS = 5 * MINUTE_MS;
+
+interface DocumentPreviewProps {
+  fileId: string;
+  label: string;
+  /** The picked photo, which saves downloading what has just been uploaded. */
+  localUri?: string;
+}
 
 /** A private document that opens in a zoomable viewer. It is never cached on disk. */
-export function DocumentPreview({ fileId, label }: { fileId: string; label: string }): ReactNode {
-  const { width } = useWindowDimensions();
-  const [zoom, setZoom] = useState<number | null>(null);
-  const [aspectRatio, setAspectRatio] = useState(1.5);
-  const { data, error, refetch } = useQuery({
+export function DocumentPreview({ fileId, label, localUri }: DocumentPreviewProps): ReactNode {
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const [hasImageFailed, setHasImageFailed] = useState(false);
+  const link = useQuery({
     queryKey: ['documentUrl', fileId],
     queryFn: () => callAction('account.getDocumentUrl', { fileId }),
+    enabled: !localUri,
+    staleTime: LINK_STALE_TIME_MS,
+    // A link from an earlier visit may have expired.
+    gcTime: 0,
+    // Each new link downloads the file again, and an admin's is audited.
+    refetchOnWindowFocus: false,
   });
-  if (!data)
-    return (
-      <ResourceFallback resource={{ data, error, refresh: refetch }} placeholderRowCount={1} />
-    );
+  const uri = link.data?.url ?? localUri;
 
-  const imageProps = {
-    source: { uri: data.url },
-    cachePolicy: 'memory',
-    contentFit: 'contain',
-    accessibilityLabel: label,
-  } as const;
-  function openViewer(): void {
-    // The link may have expired since the preview loaded.
-    void refetch();
-    setZoom(1);
+  async function reloadDocument(): Promise<void> {
+    await link.refetch();
+    setHasImageFailed(false);
   }
+
+  async function openViewer(): Promise<void> {
+    if (link.isStale) await link.refetch();
+    setIsEnlarged(true);
+  }
+
+  if (hasImageFailed || link.error) {
+    return (
+      <Banner tone="orange" icon="cloud-offline" message={t('verification.documentFailed')}>
+        <Button
+          isCompact
+          variant="neutral"
+          label={t('common.tryAgain')}
+          accessibleLabel={`${label}: ${t('common.tryAgain')}`}
+          isBusy={link.isFetching}
+          onPress={reloadDocument}
+        />
+      </Banner>
+    );
+  }
+  if (!uri)
+    return <ActivityIndicator aria-label={label} color={colors.primary} style={styles.preview} />;
   return (
     <>
       <Touchable aria-label={t('verification.enlarge', { label })} onPress={openViewer}>
         <Image
-          {...imageProps}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          source={{ uri }}
+          cachePolicy="memory"
+          contentFit="contain"
+          accessibilityLabel={label}
+          onError={() => setHasImageFailed(true)}
           style={styles.preview}
         />
       </Touchable>
-      {zoom !== null && (
-        <Modal statusBarTranslucent aria-label={label} onRequestClose={() => setZoom(null)}>
-          <Page>
-            <HeaderBar
-              left={
-                <IconButton icon="close" label={t('common.close')} onPress={() => setZoom(null)} />
-              }
-              right={
-                <>
-                  <IconButton
-                    icon="remove"
-                    label={t('verification.zoomOut')}
-                    isDisabled={zoom === 1}
-                    onPress={() => setZoom(zoom - 1)}
-                  />
-                  <IconButton
-                    icon="add"
-                    label={t('verification.zoomIn')}
-                    isDisabled={zoom === MAX_ZOOM}
-                    onPress={() => setZoom(zoom + 1)}
-                  />
-                </>
-              }
-            >
-              <Text variant="heading">{label}</Text>
-            </HeaderBar>
-            <ScrollView>
-              <ScrollView horizontal>
-                <Image
-                  {...imageProps}
-                  allowDownscaling={false}
-                  style={{ width: width * zoom, aspectRatio }}
-                />
-              </ScrollView>
-            </ScrollView>
-          </Page>
-        </Modal>
+      {isEnlarged && (
+        <DocumentViewer
+          uri={uri}
+          label={label}
+          onError={() => setHasImageFailed(true)}
+          onClose={() => setIsEnlarged(false)}
+        />
       )}
     </>
   );

@@ -1,19 +1,38 @@
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { Button, Header, Page, ResourceBody } from '../../components';
+import { Button, Header, IconButton, Page, ResourceBody } from '../../components';
+import { confirmDiscard } from '../../navigation/useLeaveWarning';
 import { useUser } from '../../stores/session';
 import { BusinessFacts } from './BusinessFacts';
 import { useOperator } from './useOperator';
 import { VerificationBanner } from './VerificationBanner';
-import { VerificationWizard } from './VerificationWizard';
+import { removeVerificationDraft, VerificationWizard } from './VerificationWizard';
 
 export function VerificationScreen(): ReactNode {
   const resource = useOperator(useUser().id);
   const [isEditing, setIsEditing] = useState(false);
   const { data } = resource;
+
+  async function discardChanges(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    removeVerificationDraft();
+    setIsEditing(false);
+  }
+
   return (
     <Page>
-      <Header title={t(data === null ? 'verification.listYourBusiness' : 'verification.title')} />
+      <Header
+        title={t(data === null ? 'verification.listYourBusiness' : 'verification.title')}
+        actions={
+          isEditing && (
+            <IconButton
+              icon="arrow-undo-outline"
+              label={t('common.discard')}
+              onPress={discardChanges}
+            />
+          )
+        }
+      />
       {data === null || isEditing ? (
         <VerificationWizard
           details={data?.submission?.details ?? data}

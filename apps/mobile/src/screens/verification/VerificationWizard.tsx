@@ -6,9 +6,16 @@ import { PhoneField, TextField, useActionForm, Wizard } from '../../components/f
 import { callAction } from '../../data/client';
 import { createSavedStore } from '../../offline/createSavedStore';
 import { useUser } from '../../stores/session';
+import { clearUploadQueue } from '../uploads/useUploadQueue';
 import { DocumentField } from './DocumentField';
 
 const draftStore = createSavedStore<BusinessDetails | null>('verificationDraft', null);
+
+export function removeVerificationDraft(): void {
+  draftStore.update(() => null);
+  clearUploadQueue('docUrls.0');
+  clearUploadQueue('docUrls.1');
+}
 
 const BLANK_DETAILS = {
   businessName: '',
@@ -41,7 +48,7 @@ export function VerificationWizard({ details, onSubmitted }: VerificationWizardP
     onChange: (values) => draftStore.update(() => values),
     async onSubmit(values) {
       await callAction('account.submitVerification', values);
-      draftStore.update(() => null);
+      removeVerificationDraft();
       onSubmitted();
     },
   });
