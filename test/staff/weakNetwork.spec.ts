@@ -2,6 +2,8 @@ import { dropActionDuring, throttleNetwork } from '../support/weakNetwork';
 import { expect, test } from './fixtures';
 import { createApplication } from './scenarios';
 
+test.beforeAll(({ stack }) => stack.resetData('empty'));
+
 test('an application is read and rejected on a weak network', async ({ site, stack }) => {
   const { id, docUrls } = await createApplication(stack, { businessName: 'Weak Signal Stays' });
   await site.signIn('verification/');
