@@ -5,8 +5,8 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogHost } from './components/feedback/DialogHost';
 import { ErrorBoundary } from './components/feedback/ErrorBoundary';
 import { ToastHost } from './components/feedback/ToastHost';
-import { watchConnectivity } from './data/connectivity';
 import { queryClient } from './data/queryClient';
+import { watchConnectivity } from './data/watchConnectivity';
 import { initializeI18n } from './i18n/language';
 import { SessionGate } from './navigation/SessionGate';
 import { setServices, type AppServices } from './services';

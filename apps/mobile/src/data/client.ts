@@ -1,5 +1,6 @@
 import type { GoretoClient, Unsubscribe } from '@goreto/client';
 import { getServices, type AppServices } from '../services';
+import { useConnectivity } from './connectivity';
 import { waitForNextFrame } from './waitForNextFrame';
 
 const clients = new WeakMap<AppServices, Promise<GoretoClient>>();
@@ -11,8 +12,20 @@ export function getClient(): Promise<GoretoClient> {
   return client;
 }
 
-export const callAction: GoretoClient['callAction'] = async (action, input) =>
-  (await getClient()).callAction(action, input);
+export async function reconnectClient(): Promise<void> {
+  await (await getClient()).reconnect();
+}
+
+export function reconnectIfUnreachable(): void {
+  if (!useConnectivity.getState().isReachable) void reconnectClient();
+}
+
+export const callAction: GoretoClient['callAction'] = async (action, input) => {
+  const output = await (await getClient()).callAction(action, input);
+  // Screens learn of the change through listeners, which may still be in their backoff.
+  reconnectIfUnreachable();
+  return output;
+};
 
 /** Subscribes once the client has loaded, unless the result has been called by then. */
 export function subscribeWithClient(subscribe: (client: GoretoClient) => Unsubscribe): Unsubscribe {

@@ -1,34 +1,33 @@
-import type { Unsubscribe } from '@goreto/client';
-import { focusManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { hasErrorCode } from '@goreto/core/startup';
 import { create } from 'zustand';
-import { getClient } from './client';
 import { queryClient } from './queryClient';
 
 export const useConnectivity = create(() => ({
+  /** The system reports a network. On a weak signal it does so while every request fails. */
   isConnected: true,
+  /** Firestore's stream is open. */
+  isReachable: true,
   isForeground: true,
   reconnectCount: 0,
 }));
 
-async function resumeNetworkWork(): Promise<void> {
-  await (await getClient()).reconnect();
+export function countReconnection(): void {
   useConnectivity.setState(({ reconnectCount }) => ({ reconnectCount: reconnectCount + 1 }));
-  await queryClient.refetchQueries({ type: 'active', stale: true });
 }
 
-export function watchConnectivity(): Unsubscribe {
-  const networkSubscription = addNetworkStateListener(({ isConnected = true }) => {
-    if (isConnected && !useConnectivity.getState().isConnected) void resumeNetworkWork();
-    useConnectivity.setState({ isConnected });
+export function markUnreachable(): void {
+  useConnectivity.setState({ isReachable: false });
+}
+
+/** Repeats failed queries on every call, because an outage too short to be marked also fails them. */
+export function markReachable(): void {
+  if (!useConnectivity.getState().isReachable) {
+    useConnectivity.setState({ isReachable: true });
+    countReconnection();
+  }
+  void queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state }) => hasErrorCode(state.error, 'unreachable'),
   });
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    useConnectivity.setState({ isForeground: state === 'active' });
-    focusManager.setFocused(state === 'active');
-  });
-  return () => {
-    networkSubscription.remove();
-    appStateSubscription.remove();
-  };
 }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { showErrorToast } from '../stores/toast';
 
-interface Task<Argument> {
+export interface Task<Argument> {
   run(argument: Argument): void;
   isRunning: boolean;
 }

@@ -1,16 +1,12 @@
 import type { ReactNode } from 'react';
 import { CenteredPage, Column, Logo, ResourceFallback } from '../components';
-import { getClient } from '../data/client';
+import { createLocalResource } from '../data/resource';
 import { UserContext, useSession } from '../stores/session';
 import { AppNavigator } from './AppNavigator';
 import { createScreen } from './createScreen';
 
 const SignInScreen = createScreen('SignInScreen');
 const CreateProfileScreen = createScreen('CreateProfileScreen');
-
-async function reconnectClient(): Promise<void> {
-  await (await getClient()).reconnect();
-}
 
 /** The account's state decides the first screen. */
 export function SessionGate(): ReactNode {
@@ -34,11 +30,7 @@ export function SessionGate(): ReactNode {
           </Column>
           {session.status === 'failed' && (
             <ResourceFallback
-              resource={{
-                data: undefined,
-                error: session.error,
-                refresh: reconnectClient,
-              }}
+              resource={{ ...createLocalResource(undefined), error: session.error }}
             />
           )}
         </CenteredPage>

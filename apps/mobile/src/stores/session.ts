@@ -3,6 +3,7 @@ import type { ActionError, User } from '@goreto/core';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { subscribeWithClient } from '../data/client';
+import { markReachable, markUnreachable } from '../data/connectivity';
 import { queryClient } from '../data/queryClient';
 import { DEVICE_OWNER, readOffline, removeUserFiles, writeOffline } from '../offline/offlineCopy';
 import { getServices } from '../services';
@@ -48,10 +49,12 @@ export function restoreSession(): void {
   useSession.setState(user ? { status: 'signedIn', user } : { status: 'loading' }, true);
 }
 
+/** This listener lasts as long as the session, so it also reports whether Firestore is reachable. */
 function watchUserRecord(client: GoretoClient, userId: string, suggestedName: string): Unsubscribe {
   let latestUser: User | null = null;
   const unsubscribe = client.accounts.watchUser(userId, {
     async onData(user) {
+      markReachable();
       latestUser = user;
       // Signing out deletes trip packs and queued messages, so Auth must confirm an erasure: the SDK
       // also reports a record as missing when a write to it overtakes the first snapshot.
@@ -62,6 +65,7 @@ function watchUserRecord(client: GoretoClient, userId: string, suggestedName: st
       if (user === latestUser) setSession({ status: 'signedIn', user });
     },
     onError(error) {
+      if (error.code === 'unreachable') markUnreachable();
       if (useSession.getState().status === 'loading') setSession({ status: 'failed', error });
     },
   });

@@ -1,11 +1,11 @@
 import { getPhotoUrl, type PhotoSize } from '@goreto/core/startup';
 import { Image, type ImageProps } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useConnectivity } from '../../data/connectivity';
 import { getServices } from '../../services';
 import { radii, ridgePalettes } from '../../theme';
 import { Ridges } from '../brand/Ridges';
+import { usePhotoRequest } from './usePhotoRequest';
 
 interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
   photoId: string | null | undefined;
@@ -14,7 +14,7 @@ interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit'> {
 
 /**
  * A listing photo. A full-size one shows its cached thumbnail until it has loaded. A thumbnail that
- * fails to load shows a drawing, and is requested again on the next reconnection.
+ * fails to load shows a drawing until it is requested again.
  */
 export function Photo({
   photoId,
@@ -22,9 +22,8 @@ export function Photo({
   contentFit = 'cover',
   style,
 }: PhotoProps): ReactNode {
-  const requestKey = useConnectivity(({ reconnectCount }) => `${photoId}:${reconnectCount}`);
-  const [failedRequestKey, setFailedRequestKey] = useState<string>();
-  if (!photoId || (size === 'thumbnail' && failedRequestKey === requestKey)) {
+  const { hasFailed, reportFailure } = usePhotoRequest(photoId);
+  if (!photoId || (size === 'thumbnail' && hasFailed)) {
     return (
       <View style={[styles.fallback, style]}>
         <Ridges palette="meadow" height="60%" />
@@ -44,7 +43,7 @@ export function Photo({
       contentFit={contentFit}
       placeholderContentFit={contentFit}
       recyclingKey={photoId}
-      onError={() => setFailedRequestKey(requestKey)}
+      onError={reportFailure}
       style={[styles.photo, style]}
     />
   );

@@ -10,11 +10,20 @@ export interface BannerProps {
   icon: IconName;
   title?: string;
   message: string;
+  /** Shown at the right of the text. */
+  accessory?: ReactNode;
   children?: ReactNode;
 }
 
 /** A tinted card that states a condition and what happens next. */
-export function Banner({ tone, icon, title, message, children }: BannerProps): ReactNode {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  accessory,
+  children,
+}: BannerProps): ReactNode {
   return (
     <Column
       role={tone === 'red' ? 'alert' : undefined}
@@ -31,6 +40,7 @@ export function Banner({ tone, icon, title, message, children }: BannerProps): R
           )}
           <Text>{message}</Text>
         </Column>
+        {accessory}
       </Row>
       {children}
     </Column>

@@ -1,21 +1,56 @@
 import { hasErrorCode } from '@goreto/core/startup';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { Resource } from '../../data/resource';
+import { useRefreshTask } from '../../data/useRefreshTask';
 import { describeError } from '../../i18n/describeError';
-import { Button } from '../base/Button';
+import { IconButton } from '../base/IconButton';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';
 import { Placeholder } from './Placeholder';
+
+const SLOW_LOAD_DELAY_MS = 8000;
 
 interface StatusProps {
   resource: Resource<unknown>;
   placeholderRowCount?: number;
 }
 
+function RefreshButton({ resource }: StatusProps): ReactNode {
+  const { run, isRunning } = useRefreshTask(resource);
+  return (
+    <IconButton
+      icon="refresh"
+      fill="surface"
+      label={t('common.refresh')}
+      isDisabled={isRunning}
+      onPress={run}
+    />
+  );
+}
+
+/** A stalled request can take a minute to fail, so a long wait is explained and can be restarted. */
+function SlowLoadBanner({ resource }: StatusProps): ReactNode {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SLOW_LOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (!isSlow) return null;
+  return (
+    <Banner
+      tone="orange"
+      icon="hourglass"
+      message={t('common.slowLoad')}
+      accessory={<RefreshButton resource={resource} />}
+    />
+  );
+}
+
 /** What stands in for data that is not there: loading, offline, failed or missing. */
 export function ResourceFallback({ resource, placeholderRowCount }: StatusProps): ReactNode {
-  const action = { label: t('common.tryAgain'), onPress: () => void resource.refresh() };
+  const { run, isRunning } = useRefreshTask(resource);
+  const action = { label: t('common.tryAgain'), isBusy: isRunning, onPress: run };
   if (hasErrorCode(resource.error, 'unreachable')) {
     return (
       <EmptyState
@@ -48,7 +83,12 @@ export function ResourceFallback({ resource, placeholderRowCount }: StatusProps)
       />
     );
   }
-  return <Placeholder rowCount={placeholderRowCount} />;
+  return (
+    <>
+      <SlowLoadBanner resource={resource} />
+      <Placeholder rowCount={placeholderRowCount} />
+    </>
+  );
 }
 
 /** Says that the data on screen is a saved copy. */
@@ -62,15 +102,7 @@ export function StaleBanner({ resource }: StatusProps): ReactNode {
       icon={isOffline ? 'cloud-offline' : 'alert-circle'}
       title={t(isOffline ? 'common.offlineTitle' : 'common.refreshFailed')}
       message={updatedAt ? t('common.savedAsOf', { updatedAt }) : t('common.savedCopy')}
-    >
-      {!isOffline && (
-        <Button
-          isCompact
-          variant="neutral"
-          label={t('common.tryAgain')}
-          onPress={() => void resource.refresh()}
-        />
-      )}
-    </Banner>
+      accessory={<RefreshButton resource={resource} />}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { Children, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ListResource } from '../../data/resource';
-import { useTask } from '../../data/useTask';
+import { useRefreshTask } from '../../data/useRefreshTask';
 import { colors, spacing } from '../../theme';
 import { Button } from '../base/Button';
 import { Column } from '../base/Stack';
@@ -27,7 +27,7 @@ export interface RecordListProps<Item> {
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>): ReactNode {
   const { resource } = props;
   const navigation = useNavigation();
-  const refreshTask = useTask(() => resource.refresh());
+  const refreshTask = useRefreshTask(resource);
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const items = resource.data ?? [];
   const isEmpty = resource.data !== undefined && !resource.error;

@@ -1,16 +1,17 @@
 import { getCondition, hasHardFrost, type WeatherCache } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Card, Pill, Placeholder, Row, Text } from '../../components';
+import { Button, Card, Pill, Placeholder, Row, Text } from '../../components';
 import { useToday } from '../../data/useNow';
 import { ForecastStrip } from './ForecastStrip';
 import { useForecast } from './useForecast';
 
-export function ForecastCard({
-  forecast,
-}: {
+interface ForecastCardProps {
   forecast: WeatherCache | null | undefined;
-}): ReactNode {
+  onRetry?(): void;
+}
+
+export function ForecastCard({ forecast, onRetry }: ForecastCardProps): ReactNode {
   const today = useToday();
   const days = forecast?.days.filter(({ date }) => date >= today) ?? [];
   const hasSnow = days.some((day) => getCondition(day) === 'snow');
@@ -32,13 +33,22 @@ export function ForecastCard({
           </Text>
         </>
       ) : (
-        <Text>{t('errors.forecast_unavailable')}</Text>
+        <>
+          <Text>{t('errors.forecast_unavailable')}</Text>
+          {onRetry && (
+            <Button isCompact variant="neutral" label={t('common.tryAgain')} onPress={onRetry} />
+          )}
+        </>
       )}
     </Card>
   );
 }
 
 export function WeatherCard({ listingId }: { listingId: string }): ReactNode {
-  const { data, error } = useForecast(listingId);
-  return data || error ? <ForecastCard forecast={data} /> : <Placeholder rowCount={2} />;
+  const { data, error, refresh } = useForecast(listingId);
+  return data || error ? (
+    <ForecastCard forecast={data} onRetry={() => void refresh()} />
+  ) : (
+    <Placeholder rowCount={2} />
+  );
 }
