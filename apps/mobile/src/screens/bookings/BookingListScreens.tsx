@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { RecordList, SegmentedControl } from '../../components';
 import { TabPage } from '../../navigation/TabPage';
 import { BookingCard } from './BookingCard';
-import { useBookingList } from './useBookingList';
+import { BOOKING_TABS, useBookingList } from './useBookingList';
 
 function BookingList({ party, tab }: { party: BookingParty; tab: BookingTab }): ReactNode {
   return (
@@ -20,13 +20,8 @@ function BookingList({ party, tab }: { party: BookingParty; tab: BookingTab }): 
   );
 }
 
-interface BookingTabsProps {
-  title: string;
-  party: BookingParty;
-  tabs: [BookingTab, ...BookingTab[]];
-}
-
-function BookingTabs({ title, party, tabs }: BookingTabsProps): ReactNode {
+function BookingTabs({ title, party }: { title: string; party: BookingParty }): ReactNode {
+  const tabs = BOOKING_TABS[party];
   const [tab, setTab] = useState(tabs[0]);
   return (
     <TabPage
@@ -46,21 +41,9 @@ function BookingTabs({ title, party, tabs }: BookingTabsProps): ReactNode {
 }
 
 export function TripsScreen(): ReactNode {
-  return (
-    <BookingTabs
-      title={t('bookings.mine')}
-      party="travellerId"
-      tabs={['upcoming', 'past', 'cancelled']}
-    />
-  );
+  return <BookingTabs title={t('bookings.mine')} party="travellerId" />;
 }
 
 export function IncomingBookingsScreen(): ReactNode {
-  return (
-    <BookingTabs
-      title={t('bookings.incoming')}
-      party="operatorId"
-      tabs={['waiting', 'upcoming', 'past', 'cancelled']}
-    />
-  );
+  return <BookingTabs title={t('bookings.incoming')} party="operatorId" />;
 }

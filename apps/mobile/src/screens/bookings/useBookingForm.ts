@@ -19,6 +19,7 @@ import { useNow } from '../../data/useNow';
 import { useUser } from '../../stores/session';
 import { useDeparture } from '../departures/useDeparture';
 import { useVouchers } from '../rewards/useVouchers';
+import { saveBookingCopy } from './useBooking';
 
 export interface BookingFormOptions {
   listing: Listing;
@@ -92,7 +93,9 @@ export function useBookingForm({
     const requestId = requestIds.get(requestKey) ?? randomUUID();
     requestIds.set(requestKey, requestId);
     try {
-      onBooked((await callAction('bookings.create', { ...request, requestId })).id);
+      const booking = await callAction('bookings.create', { ...request, requestId });
+      saveBookingCopy(booking);
+      onBooked(booking.id);
     } catch (error) {
       setHeldBookingId(hasErrorCode(error, 'hold_exists') ? String(error.values.bookingId) : null);
       throw error;

@@ -9,7 +9,6 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { ResourcePage, StickyBar, Text, Toolbar, Touchable } from '../../components';
-import { useLiveRecord } from '../../data/useLiveQuery';
 import type { PageProps } from '../../navigation/routes';
 import { createSavedStore } from '../../offline/createSavedStore';
 import { enqueueMessage } from '../../stores/outbox';
@@ -18,6 +17,7 @@ import { TripSummary } from '../listings/TripSummary';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { ThreadMenu } from './ThreadMenu';
+import { useThread } from './useThreads';
 
 /** Unsent text by thread id. */
 const draftStore = createSavedStore<Record<string, string>>('messageDrafts', {});
@@ -80,11 +80,7 @@ function ThreadComposer({ thread }: { thread: Thread }): ReactNode {
 
 export function ThreadScreen({ route }: PageProps<'Thread'>): ReactNode {
   const userId = useUser().id;
-  const resource = useLiveRecord(
-    'thread',
-    route.params.threadId,
-    (client) => client.chat.watchThread,
-  );
+  const resource = useThread(route.params.threadId);
   const { data } = resource;
   return (
     <ResourcePage
