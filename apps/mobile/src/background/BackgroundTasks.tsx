@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { getClient } from '../data/client';
 import { useConnectivity } from '../data/connectivity';
 import { useLanguage } from '../i18n/language';
+import { resumePaymentChecks } from '../screens/bookings/payBooking';
 import { flushOutbox } from '../stores/outbox';
 import { useUser } from '../stores/session';
 import { showErrorToast } from '../stores/toast';
@@ -32,5 +33,6 @@ export function BackgroundTasks(): ReactNode {
   useEffect(() => wishlistStore.startSync(userId), [userId]);
   useEffect(() => tripPlanStore.startSync(userId), [userId]);
   useEffect(() => void flushOutbox(), [reconnectCount]);
+  useEffect(() => resumePaymentChecks(), [reconnectCount]);
   return <BadgeCounters />;
 }

@@ -107,6 +107,9 @@ export const bookings = {
     'Your wallet hasn’t confirmed {{amountPaisa, money}} yet. Don’t pay again; we keep checking and will tell you.',
   checkingWithStaff:
     'Your wallet hasn’t confirmed {{amountPaisa, money}} after a day. Goreto staff are following it up.',
+  uncheckedTitle: 'If you paid, don’t pay again',
+  uncheckedMessage:
+    'We check with your wallet even while you’re offline. The result appears here when you have signal.',
   checkAgain: 'Check now',
   stillChecking: 'Your wallet hasn’t decided yet.',
   refunds: 'Refunds',

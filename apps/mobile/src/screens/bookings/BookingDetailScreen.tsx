@@ -1,3 +1,4 @@
+import { isLive } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, Header, ListRow, Page, ResourceBody, Touchable } from '../../components';
@@ -18,6 +19,7 @@ import { PaymentCard } from './PaymentCard';
 import { PaymentStatusBanner, useProcessingPayment } from './PaymentStatusBanner';
 import { ProblemCard } from './ProblemCard';
 import { RefundsCard } from './RefundsCard';
+import { UncheckedPaymentBanner, useUncheckedPaymentId } from './UncheckedPaymentBanner';
 import { useBooking } from './useBooking';
 
 export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDetail'>): ReactNode {
@@ -29,6 +31,9 @@ export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDet
   const isTraveller = data?.travellerId === user.id;
   const isOperator = data?.operatorId === user.id;
   const processingPayment = useProcessingPayment(isTraveller ? data : null);
+  const uncheckedPaymentId = useUncheckedPaymentId(resource);
+  // Nothing on the page may ask for money that the traveller may already have paid.
+  const isPaymentUndecided = Boolean(processingPayment ?? uncheckedPaymentId);
   useClearNotices(`bookings/${bookingId}`);
   return (
     <Page>
@@ -47,8 +52,14 @@ export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDet
                 <BookingSummary booking={booking} />
               </Card>
             </Touchable>
-            <BookingStatusBanner booking={booking} isTraveller={isTraveller} />
-            {isTraveller && <PaymentStatusBanner booking={booking} />}
+            {!(isPaymentUndecided && isLive(booking)) && (
+              <BookingStatusBanner booking={booking} isTraveller={isTraveller} />
+            )}
+            {uncheckedPaymentId ? (
+              <UncheckedPaymentBanner bookingId={bookingId} paymentId={uncheckedPaymentId} />
+            ) : (
+              isTraveller && <PaymentStatusBanner booking={booking} />
+            )}
             {hasTripPack && (
               <Card isCompact>
                 <ListRow
@@ -72,7 +83,7 @@ export function BookingDetailScreen({ route, navigation }: PageProps<'BookingDet
           </>
         )}
       </ResourceBody>
-      {isTraveller && !processingPayment && <PayBar booking={data} />}
+      {isTraveller && !isPaymentUndecided && <PayBar booking={data} />}
       {isOperator && <AnswerBar booking={data} />}
     </Page>
   );
