@@ -6,6 +6,7 @@ import { Card, Divider, Icon, Row, Text, Touchable } from '../../components';
 import { formatMoney, formatParty, formatWeekday, joinFacts } from '../../i18n/format';
 import { useUser } from '../../stores/session';
 import { TripSummary } from '../listings/TripSummary';
+import { describeDeadline } from './describeDeadline';
 import { StatusPill } from './StatusPill';
 
 export function BookingSummary({ booking }: { booking: Booking }): ReactNode {
@@ -28,15 +29,6 @@ export function BookingSummary({ booking }: { booking: Booking }): ReactNode {
       </Row>
     </TripSummary>
   );
-}
-
-/** The deadline that the viewer has to meet, if any. */
-function describeDeadline(booking: Booking, isTraveller: boolean): string | null {
-  const { status, deadlineAt } = booking;
-  if (!isTraveller)
-    return status === 'deposit_paid' ? t('bookings.answerBy', { deadlineAt }) : null;
-  if (status === 'pending_payment') return t('bookings.payDepositBy', { deadlineAt });
-  return status === 'confirmed' ? t('bookings.payBalanceBy', { deadlineAt }) : null;
 }
 
 export function BookingCard({ booking }: { booking: Booking }): ReactNode {

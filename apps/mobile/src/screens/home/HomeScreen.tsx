@@ -6,6 +6,7 @@ import { TabHeader } from '../../navigation/TabHeader';
 import { useRecentListings } from '../../stores/recentListings';
 import { ListingGrid, ListingRail } from '../listings/ListingLists';
 import { CategoryTiles } from './CategoryTiles';
+import { NextPaymentCard } from './NextPaymentCard';
 import { RegionRail } from './RegionRail';
 import { SearchLauncher } from './SearchLauncher';
 import { TripPackCards } from './TripPackCards';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
         header={
           <>
             <WelcomeCard />
+            <NextPaymentCard />
             <TripPackCards />
             <CategoryTiles />
             {hasListings && <RegionRail />}
