@@ -1,9 +1,9 @@
-import { findSeatError, isStay, MAX_TRAVELLERS } from '@goreto/core';
+import { findSeatError, isStay, MAX_TRAVELLERS, type Quote } from '@goreto/core';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Button, Card, ScrollBody, Sheet, StickyBar } from '../../components';
+import { Button, Card, Column, ScrollBody, Sheet, StickyBar, Text } from '../../components';
 import { Field, FormError, PhoneField, PickerRow, StepperField } from '../../components/forms';
 import { formatBikramSambat, formatLength, formatWeekday, joinFacts } from '../../i18n/format';
 import { DeparturePicker } from '../departures/DeparturePicker';
@@ -14,6 +14,32 @@ import { WaitlistCard } from '../saved/WaitlistCard';
 import { BookingTermsCard } from './BookingTermsCard';
 import { QuoteCard } from './QuoteCard';
 import { useBookingForm, type BookingFormOptions } from './useBookingForm';
+
+interface PayButtonProps {
+  quote: Quote | null;
+  isBusy: boolean;
+  onPress(): void;
+}
+
+/** Repeats the total and the main term, whose cards are below the fold on a small phone. */
+function PayButton({ quote, ...props }: PayButtonProps): ReactNode {
+  const label = quote
+    ? t('bookingForm.pay', { amountPaisa: quote.depositPaisa })
+    : t('bookingForm.continue');
+  return (
+    <Column grow gap="sm">
+      {quote && (
+        <Text variant="caption" align="center">
+          {t('bookingForm.payNote', {
+            totalPaisa: quote.totalPaisa,
+            context: quote.balancePaisa === 0 ? 'paidInFull' : undefined,
+          })}
+        </Text>
+      )}
+      <Button icon="wallet" label={label} {...props} />
+    </Column>
+  );
+}
 
 export function BookingForm(props: BookingFormOptions): ReactNode {
   const { listing } = props;
@@ -101,17 +127,16 @@ export function BookingForm(props: BookingFormOptions): ReactNode {
         <BookingTermsCard isPaidInFull={quote?.balancePaisa === 0} />
       </ScrollBody>
       <StickyBar>
-        <Button
-          grow
-          icon="wallet"
-          label={
-            quote
-              ? t('bookingForm.pay', { amountPaisa: quote.depositPaisa })
-              : t('bookingForm.continue')
-          }
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
+        {field.value ? (
+          <PayButton quote={quote} isBusy={form.isSubmitting} onPress={form.submit} />
+        ) : (
+          <Button
+            grow
+            icon="calendar"
+            label={t('bookingForm.chooseDate')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
       </StickyBar>
       {isPickerOpen && (
         <Sheet title={dateLabel} onClose={() => setIsPickerOpen(false)}>
