@@ -101,7 +101,7 @@ test('acceptance 8: a price cut to 44,000 pushes the alert for 45,000 and makes 
   await operatorApp.press('Review', 'tab');
   await operatorApp.press('Save listing');
 
-  await app.expectText(/Manaslu Circuit Trek is now NPR 44,000/);
+  await app.expectText(/Manaslu Circuit Trek is now NPR\s44,000/);
   await app.expectText('Inactive: target reached');
 });
 

@@ -64,7 +64,7 @@ test('a delayed payment shows as being checked until the wallet decides', async 
 test('cancelling shows the exact refund first, then its state', async ({ app, stack }) => {
   await openBooking(app, stack, 'fully_paid');
   await app.press('Cancel booking');
-  await app.expectText(/You get back NPR 80,000/);
+  await app.expectText(/You get back NPR\s80,000/);
   await app.press('Yes, cancel it');
   await app.expectText('On its way');
   await stack.standIns.clock.advance(MINUTE_MS);

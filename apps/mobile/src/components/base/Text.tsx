@@ -5,6 +5,7 @@ import {
   useWindowDimensions,
   type TextProps as NativeTextProps,
 } from 'react-native';
+import { insertNoBreakSpaces } from '../../i18n/insertNoBreakSpaces';
 import { colors, maxFontScales, typography, type ColorName, type TextVariant } from '../../theme';
 
 const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
@@ -45,6 +46,7 @@ export function Text({
   align,
   grow,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const textColor = colors[color ?? DEFAULT_COLORS[variant] ?? 'heading'];
@@ -60,7 +62,9 @@ export function Text({
         { color: textColor, textAlign: align },
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </NativeText>
   );
 }
 
