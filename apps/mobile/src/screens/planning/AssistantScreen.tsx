@@ -1,8 +1,8 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@goreto/core';
 import { useMutation } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
 import {
   Banner,
   Card,
@@ -12,12 +12,13 @@ import {
   IconButton,
   ListRow,
   Page,
+  Row,
   ScrollBody,
   Text,
   Toolbar,
 } from '../../components';
 import { describeModelError } from './describeModelError';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import { Bubble } from '../chat/Bubble';
 import { Composer } from '../chat/Composer';
 import { askQuestion, clearConversation, useTurns, type Turn } from './conversation';
@@ -33,6 +34,18 @@ function TurnView({ turn }: { turn: Turn }): ReactNode {
           <ListingRow listing={listing} />
         </Card>
       ))}
+    </Column>
+  );
+}
+
+function PendingTurn({ question }: { question: string }): ReactNode {
+  return (
+    <Column gap="md">
+      <Bubble isOwn text={question} />
+      <Row aria-live="polite">
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Text color="secondary">{t('assistant.thinking')}</Text>
+      </Row>
     </Column>
   );
 }
@@ -63,15 +76,23 @@ function Starters({ onAsk }: { onAsk(question: string): void }): ReactNode {
 
 export function AssistantScreen(): ReactNode {
   const turns = useTurns();
+  const list = useRef<FlatList<Turn>>(null);
   const [text, setText] = useState('');
-  // The question stays in the box until it has been answered.
-  const { mutate, isPending, error } = useMutation({
+  const {
+    mutate,
+    isPending,
+    error,
+    variables: sentQuestion,
+  } = useMutation({
     mutationFn: askQuestion,
-    onMutate: (question) => setText(question),
-    onSuccess: () => setText(''),
+    onMutate: () => setText(''),
+    // An unanswered question returns to the box, ready to be sent again.
+    onError: (_error, question) => setText(question),
   });
   const sendQuestion = (question: string): void => {
-    if (!isPending) mutate(question);
+    if (isPending) return;
+    mutate(question);
+    list.current?.scrollToOffset({ offset: 0 });
   };
   return (
     <Page>
@@ -87,25 +108,23 @@ export function AssistantScreen(): ReactNode {
           )
         }
       />
-      {turns.length === 0 ? (
+      {turns.length === 0 && !isPending ? (
         <Starters onAsk={sendQuestion} />
       ) : (
         <FlatList
+          ref={list}
           inverted
           data={turns}
           keyExtractor={({ number }) => String(number)}
           renderItem={({ item }) => <TurnView turn={item} />}
+          ListHeaderComponent={isPending ? <PendingTurn question={sentQuestion} /> : null}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.turns}
         />
       )}
-      {(isPending || error) && (
+      {error && (
         <Toolbar>
-          {error ? (
-            <Banner tone="red" icon="alert-circle" message={describeModelError(error)} />
-          ) : (
-            <Banner tone="purple" icon="sparkles" message={t('assistant.thinking')} />
-          )}
+          <Banner tone="red" icon="alert-circle" message={describeModelError(error)} />
         </Toolbar>
       )}
       <Composer
