@@ -62,7 +62,7 @@ export const bookings = {
     cancelled: 'No cancelled bookings',
   },
   emptyMessage: {
-    travellerId: 'Find a trek, stay or tour on Home, and track it here once you book.',
+    travellerId: 'Book a trek, stay or tour, and track it here.',
     operatorId: 'Bookings for your listings appear here as they arrive.',
   },
   detailTitle: 'Booking',

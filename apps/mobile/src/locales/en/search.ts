@@ -11,6 +11,7 @@ export const search = {
     hotel: 'Hotel in Pokhara under 6k',
     safari: 'Jungle safari in Chitwan',
   },
+  findTrip: 'Find a trip',
   trekkingRegions: 'Trekking regions',
   towns: 'Towns and cities',
   findPlace: 'Find a place',

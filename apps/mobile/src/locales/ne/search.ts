@@ -11,6 +11,7 @@ export const search = {
     hotel: 'पोखरामा 6 हजारसम्मको होटल',
     safari: 'चितवनमा जङ्गल सफारी',
   },
+  findTrip: 'यात्रा खोज्नुहोस्',
   trekkingRegions: 'ट्रेकिङ क्षेत्र',
   towns: 'सहर र बजार',
   findPlace: 'ठाउँ खोज्नुहोस्',

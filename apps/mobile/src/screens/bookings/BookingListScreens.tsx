@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { RecordList, SegmentedControl } from '../../components';
 import { TabPage } from '../../navigation/TabPage';
+import { getExploreAction } from '../search/getExploreAction';
 import { BookingCard } from './BookingCard';
 import { BOOKING_TABS, useBookingList } from './useBookingList';
 
@@ -15,6 +16,7 @@ function BookingList({ party, tab }: { party: BookingParty; tab: BookingTab }): 
         icon: 'ticket',
         title: t(`bookings.emptyTitle.${tab}`),
         message: t(`bookings.emptyMessage.${party}`),
+        action: party === 'travellerId' ? getExploreAction() : undefined,
       }}
     />
   );

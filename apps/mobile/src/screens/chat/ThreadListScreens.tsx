@@ -18,6 +18,7 @@ import { useToday } from '../../data/useNow';
 import { formatDay, formatTimeOfDay } from '../../i18n/format';
 import { TabPage } from '../../navigation/TabPage';
 import { useUser } from '../../stores/session';
+import { getExploreAction } from '../search/getExploreAction';
 import { useThreads } from './useThreads';
 
 function ThreadRow({ thread }: { thread: Thread }): ReactNode {
@@ -65,6 +66,7 @@ function ThreadList({ title, party }: { title: string; party: BookingParty }): R
           icon: 'chatbubbles',
           title: t('chat.emptyTitle'),
           message: t(`chat.emptyMessage.${party}`),
+          action: party === 'travellerId' ? getExploreAction() : undefined,
         }}
       />
     </TabPage>

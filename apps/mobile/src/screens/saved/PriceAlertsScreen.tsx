@@ -7,6 +7,7 @@ import { useLiveList } from '../../data/useLiveQuery';
 import { useTask } from '../../data/useTask';
 import { useUser } from '../../stores/session';
 import { TripSummary } from '../listings/TripSummary';
+import { getExploreAction } from '../search/getExploreAction';
 import { SavedRow } from './SavedRow';
 
 export function PriceAlertsScreen(): ReactNode {
@@ -27,6 +28,7 @@ export function PriceAlertsScreen(): ReactNode {
           tone: 'orange',
           title: t('alerts.emptyTitle'),
           message: t('alerts.emptyMessage'),
+          action: getExploreAction(),
         }}
         renderItem={({ listingId, title, photoId, targetPaisa, active }) => (
           <SavedRow listingId={listingId} title={title} onRemove={() => removeTask.run(listingId)}>

@@ -6,6 +6,7 @@ import { formatLength, formatMoney, joinFacts } from '../../i18n/format';
 import { wishlistStore } from '../../stores/wishlist';
 import { TripSummary } from '../listings/TripSummary';
 import { useListing } from '../listings/useListing';
+import { getExploreAction } from '../search/getExploreAction';
 import { SavedRow } from './SavedRow';
 
 function WishlistRow({ listingId }: { listingId: string }): ReactNode {
@@ -50,6 +51,7 @@ export function WishlistScreen(): ReactNode {
           tone: 'red',
           title: t('wishlist.emptyTitle'),
           message: t('wishlist.emptyMessage'),
+          action: getExploreAction(),
         }}
       />
     </Page>
