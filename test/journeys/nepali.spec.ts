@@ -72,3 +72,13 @@ test('a notice from before the switch is listed in Nepali', async ({ app, stack 
   await app.openPath('notices');
   await app.expectText('बुकिङ पक्का भयो');
 });
+
+test('the assistant is asked to answer in Nepali', async ({ openApp, stack }) => {
+  const userId = await stack.createAccount();
+  await stack.createListing();
+  const app = await openApp({ locale: 'ne-NP' });
+  await app.signIn(userId, 'plan/assistant');
+  await app.waitForLanguageSync(userId, 'ne');
+  await app.press('सगरमाथा आधार शिविर कहिले जाने?');
+  await app.expectText(/उत्तम महिना हुन्।$/);
+});

@@ -1,4 +1,6 @@
 import express, { type Router } from 'express';
+import { ENGLISH_TEMPLATES } from './englishTemplates';
+import { NEPALI_TEMPLATES } from './nepaliTemplates';
 import { REPLY_WRITERS } from './replyWriters';
 
 export const MODEL_MODES = ['answer', 'fail', 'stall'] as const;
@@ -22,7 +24,12 @@ export class StandInModel {
       }
       const writeReply =
         REPLY_WRITERS[body.response_format.json_schema.name as keyof typeof REPLY_WRITERS];
-      const content = JSON.stringify(writeReply(JSON.parse(body.messages.at(-1).content)));
+      const templates = body.messages[0].content.includes('Write in Nepali')
+        ? NEPALI_TEMPLATES
+        : ENGLISH_TEMPLATES;
+      const content = JSON.stringify(
+        writeReply(JSON.parse(body.messages.at(-1).content), templates),
+      );
       response.json({
         choices: [{ index: 0, finish_reason: 'stop', message: { role: 'assistant', content } }],
       });

@@ -1,6 +1,6 @@
 import type { RegionId } from '@goreto/core';
-import { sharedCatalogue } from '@goreto/core/locales/en';
-import { formatPrice, writeAnswer, type ListingFacts } from './writeAnswer';
+import type { ListingFacts, Templates } from './types';
+import { writeAnswer } from './writeAnswer';
 
 /** Descriptions that the grammar cannot place and a real model could. */
 const SEARCH_HINTS: [pattern: RegExp, filters: object][] = [
@@ -36,13 +36,16 @@ function writeSearchFilters({ text }: { text: string }): object {
   );
 }
 
-function writeTripWording(data: {
-  region: RegionId;
-  dayCount: number;
-  highlights: (ListingFacts & { dayNo: number })[];
-}): object {
+function writeTripWording(
+  data: {
+    region: RegionId;
+    dayCount: number;
+    highlights: (ListingFacts & { dayNo: number })[];
+  },
+  templates: Templates,
+): object {
   return {
-    title: `${data.dayCount} days in ${sharedCatalogue.region[data.region]}`,
+    title: templates.writeTripTitle(data.region, data.dayCount),
     notes: data.highlights.map(({ dayNo, excerpt }) => ({
       dayNo,
       text: /^.*?\./.exec(excerpt)?.[0] ?? '',
@@ -50,20 +53,12 @@ function writeTripWording(data: {
   };
 }
 
-function writeTrekSummary({
-  request,
-  treks,
-}: {
-  request: { month: string; days: number };
-  treks: [ListingFacts, ...ListingFacts[]];
-}): object {
-  const [first, second] = treks;
-  const opening = `With ${request.days} days in ${request.month}, ${first.title} suits you best: it is graded ${first.difficulty} and costs ${formatPrice(first)}.`;
-  return {
-    summary: second
-      ? `${opening} ${second.title} is a good ${second.length} alternative.`
-      : opening,
-  };
+function writeTrekSummary(
+  { treks: [best, second] }: { treks: [ListingFacts, ...ListingFacts[]] },
+  templates: Templates,
+): object {
+  const opening = templates.recommendListing(best);
+  return { summary: second ? `${opening} ${templates.suggestAlternatives([second])}` : opening };
 }
 
 /** By the name of the reply's schema. */

@@ -1,73 +1,42 @@
-import type { describeListing } from '@goreto/backend/planning/describeListing';
-import { formatDate, formatNumber, INCLUSION_KINDS } from '@goreto/core';
-import { createRandom } from '../../sample/random';
+import { INCLUSION_KINDS } from '@goreto/core';
+import type { AnswerFacts, Templates } from './types';
 
-export type ListingFacts = ReturnType<typeof describeListing>;
-type AnswerFacts = ListingFacts & { nextDepartures: string[] };
-
-const formatList = (items: string[]): string => new Intl.ListFormat('en-GB').format(items);
-export const formatPrice = ({ priceNpr }: ListingFacts): string => `NPR ${formatNumber(priceNpr)}`;
-
-function describeInclusions({ title, includes }: AnswerFacts, question: string): string {
-  const askedKind = INCLUSION_KINDS.find((kind) => question.includes(kind.replace(/s$/, '')));
-  const summary = `${title} includes ${formatList(includes)}.`;
+function answerInclusion(question: string, listing: AnswerFacts, templates: Templates): string {
+  const askedKind = question.includes('परमिट')
+    ? 'permits'
+    : INCLUSION_KINDS.find((kind) => question.includes(kind.replace(/s$/, '')));
+  const summary = templates.describeInclusions(listing);
   if (!askedKind) return summary;
-  return includes.includes(askedKind) ? `Yes. ${summary}` : `No, that is not included. ${summary}`;
+  return `${listing.includes.includes(askedKind) ? templates.yes : templates.notIncluded} ${summary}`;
 }
 
-/** Each kind of factual question, and the sentence that answers it, if the listing has the fact. */
-const TOPICS: [
-  pattern: RegExp,
-  describe: (listing: AnswerFacts, question: string) => string | false,
-][] = [
-  [/includ|come with|cover/, describeInclusions],
-  [
-    /best (time|month)|season/,
-    ({ title, bestMonths }) =>
-      bestMonths.length > 0 && `${title} is at its best in ${formatList(bestMonths)}.`,
-  ],
-  [
-    /when|depart|dates?\b/,
-    ({ title, nextDepartures }) =>
-      nextDepartures.length > 0 &&
-      `${title} next starts on ${formatList(nextDepartures.map((date) => formatDate(date)))}.`,
-  ],
-  [
-    /how (high|hard)|altitude|safe/,
-    ({ title, difficulty, maxAltitudeM, ascentRisk }) =>
-      maxAltitudeM !== null &&
-      `${title} is graded ${difficulty} and reaches ${formatNumber(maxAltitudeM)} m, with a ${ascentRisk} ascent risk.`,
-  ],
-  [
-    /how (much|long)|price|cost/,
-    (listing) =>
-      `${listing.title} is a ${listing.length} ${listing.category} at ${formatPrice(listing)} per person, with nothing added at checkout.`,
-  ],
-  [
-    /rating|review/,
-    ({ title, rating }) =>
-      rating ? `Travellers rate ${title} ${rating} out of 5.` : `${title} has no reviews yet.`,
-  ],
-];
+/** Null unless `question` asks for a fact that `listing` has. */
+function findFact(question: string, listing: AnswerFacts, templates: Templates): string | null {
+  const { bestMonths, nextDepartures, maxAltitudeM } = listing;
+  if (/includ|come with|cover|समावेश/.test(question))
+    return answerInclusion(question, listing, templates);
+  if (/best (time|month)|season|कहिले जाने/.test(question) && bestMonths.length > 0)
+    return templates.describeSeason(listing);
+  if (/when|depart|dates?\b|कहिले/.test(question) && nextDepartures.length > 0)
+    return templates.describeDates(listing);
+  if (/how (high|hard)|altitude|safe|उचाइ/.test(question) && maxAltitudeM !== null)
+    return templates.describeAscent(listing, maxAltitudeM);
+  if (/how (much|long)|price|cost|मूल्य/.test(question)) return templates.describePrice(listing);
+  return /rating|review|समीक्षा/.test(question) ? templates.describeRating(listing) : null;
+}
 
-export function writeAnswer(data: {
-  question: string;
-  listings: [AnswerFacts, ...AnswerFacts[]];
-}): object {
-  const question = data.question.toLowerCase();
+export function writeAnswer(
+  data: { question: string; listings: [AnswerFacts, ...AnswerFacts[]] },
+  templates: Templates,
+): object {
   const [best, ...others] = data.listings;
-  const fact = TOPICS.map(
-    ([pattern, describe]) => pattern.test(question) && describe(best, question),
-  ).find(Boolean);
+  const fact = findFact(data.question.toLowerCase(), best, templates);
   if (fact) return { answer: fact, listingIds: [best.id] };
 
-  const random = createRandom(question);
   const alternatives = others.slice(0, 2);
   const sentences = [
-    `${random.pick(['I would start with', 'A good match is', 'Take a look at'])} ${best.title}, a ${best.length} ${best.category} for ${formatPrice(best)} per person.`,
-    best.rating && `Travellers rate it ${best.rating} out of 5.`,
-    alternatives.length > 0 &&
-      `${random.pick(['Also consider', 'You could also try'])} ${formatList(alternatives.map((listing) => `${listing.title} (${formatPrice(listing)})`))}.`,
+    templates.recommendListing(best),
+    alternatives.length > 0 && templates.suggestAlternatives(alternatives),
   ];
   return {
     answer: sentences.filter(Boolean).join(' '),
