@@ -6,6 +6,7 @@ import { callAction } from '../../data/client';
 import { useLiveRecord } from '../../data/useLiveQuery';
 import { useTask } from '../../data/useTask';
 import { showToast } from '../../stores/toast';
+import { usePayingBookingId } from './payBooking';
 
 /** The booking's open payment, once the payer has submitted it and while the wallet is undecided. */
 export function useProcessingPayment(booking: Booking | null | undefined): Payment | null {
@@ -42,9 +43,11 @@ function ProcessingBanner({ payment }: { payment: Payment }): ReactNode {
 /** Tells the traveller about a payment that is undecided, refused or only partly made. */
 export function PaymentStatusBanner({ booking }: { booking: Booking }): ReactNode {
   const processingPayment = useProcessingPayment(booking);
+  const isPaying = usePayingBookingId() === booking.id;
   const { status, paidPaisa, depositPaisa } = booking;
   if (processingPayment) return <ProcessingBanner payment={processingPayment} />;
-  if (getLatestEntry(booking).event === 'payment_refused') {
+  // "You weren't charged" would read as the result of the attempt that is now under way.
+  if (getLatestEntry(booking).event === 'payment_refused' && !isPaying) {
     return <Banner tone="red" icon="alert-circle" message={t('bookings.paymentRefused')} />;
   }
   const isPartlyPaid =

@@ -1,6 +1,7 @@
 import { hasErrorCode, omitKey } from '@goreto/core';
 import { create } from 'zustand';
 import { callAction } from '../../data/client';
+import { useConnectivity } from '../../data/connectivity';
 import { createSavedStore } from '../../offline/createSavedStore';
 import { getServices } from '../../services';
 import { showErrorToast } from '../../stores/toast';
@@ -19,7 +20,9 @@ export const useUncheckedPaymentIds = uncheckedPaymentStore.useValue;
 /** Looks a payment up. Returns false, and leaves it unchecked, when the server is unreachable. */
 export async function checkPayment(bookingId: string, paymentId: string): Promise<boolean> {
   try {
-    await callAction('bookings.checkPayment', { paymentId });
+    const { state } = await callAction('bookings.checkPayment', { paymentId });
+    // The booking on screen stays unpaid until Firestore reconnects, which repeats this check.
+    if (state === 'completed' && !useConnectivity.getState().isReachable) return true;
   } catch (error) {
     if (hasErrorCode(error, 'unreachable')) return false;
     showErrorToast(error);
