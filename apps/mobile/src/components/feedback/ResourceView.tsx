@@ -6,26 +6,22 @@ import { useRefreshTask } from '../../data/useRefreshTask';
 import { describeError } from '../../i18n/describeError';
 import { IconButton } from '../base/IconButton';
 import { Banner } from './Banner';
-import { EmptyState } from './EmptyState';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Placeholder } from './Placeholder';
 
 const SLOW_LOAD_DELAY_MS = 8000;
 
 interface StatusProps {
   resource: Resource<unknown>;
-  placeholderRowCount?: number;
 }
 
-function RefreshButton({ resource }: StatusProps): ReactNode {
+function RefreshButton({
+  resource,
+  label = t('common.refresh'),
+}: StatusProps & { label?: string }): ReactNode {
   const { run, isRunning } = useRefreshTask(resource);
   return (
-    <IconButton
-      icon="refresh"
-      fill="surface"
-      label={t('common.refresh')}
-      isDisabled={isRunning}
-      onPress={run}
-    />
+    <IconButton icon="refresh" fill="surface" label={label} isDisabled={isRunning} onPress={run} />
   );
 }
 
@@ -47,30 +43,37 @@ function SlowLoadBanner({ resource }: StatusProps): ReactNode {
   );
 }
 
+function describeFailure(error: Error): Required<Omit<EmptyStateProps, 'action'>> {
+  return hasErrorCode(error, 'unreachable')
+    ? {
+        icon: 'cloud-offline',
+        tone: 'orange',
+        title: t('common.offlineTitle'),
+        message: t('common.offlineMessage'),
+      }
+    : {
+        icon: 'alert-circle',
+        tone: 'red',
+        title: t('common.failedTitle'),
+        message: describeError(error),
+      };
+}
+
+interface FallbackProps extends StatusProps {
+  /** Given for one section of a page, whose failure is then a banner instead of a full card. */
+  placeholderRowCount?: number;
+}
+
 /** What stands in for data that is not there: loading, offline, failed or missing. */
-export function ResourceFallback({ resource, placeholderRowCount }: StatusProps): ReactNode {
+export function ResourceFallback({ resource, placeholderRowCount }: FallbackProps): ReactNode {
   const { run, isRunning } = useRefreshTask(resource);
-  const action = { label: t('common.tryAgain'), isBusy: isRunning, onPress: run };
-  if (hasErrorCode(resource.error, 'unreachable')) {
-    return (
-      <EmptyState
-        icon="cloud-offline"
-        tone="orange"
-        title={t('common.offlineTitle')}
-        message={t('common.offlineMessage')}
-        action={action}
-      />
-    );
-  }
   if (resource.error) {
-    return (
-      <EmptyState
-        icon="alert-circle"
-        tone="red"
-        title={t('common.failedTitle')}
-        message={describeError(resource.error)}
-        action={action}
-      />
+    const failure = describeFailure(resource.error);
+    const label = t('common.tryAgain');
+    return placeholderRowCount ? (
+      <Banner {...failure} accessory={<RefreshButton resource={resource} label={label} />} />
+    ) : (
+      <EmptyState {...failure} action={{ label, isBusy: isRunning, onPress: run }} />
     );
   }
   if (resource.data === null) {

@@ -99,7 +99,7 @@ export function ComparisonTable({ treks, width }: { treks: Listing[]; width: num
 }
 
 const styles = StyleSheet.create({
-  photo: { aspectRatio: 1.2, marginBottom: spacing.xs, borderRadius: radii.small },
+  photo: { height: 72, marginBottom: spacing.xs, borderRadius: radii.small },
   cell: { paddingVertical: spacing.sm, borderRadius: radii.badge, backgroundColor: colors.page },
   bestCell: { backgroundColor: colors.primaryTint },
   bestMark: { position: 'absolute', bottom: -4, right: -2 },
