@@ -37,7 +37,7 @@ export const common = {
   failedTitle: 'This didn’t load',
   refreshFailed: 'Couldn’t refresh',
   missingTitle: 'No longer available',
-  savedAsOf: 'Saved on {{updatedAt, datetime}}.',
+  savedAsOf: 'Last updated {{updatedAt, datetime}}.',
   savedCopy: 'Showing a saved copy.',
   storageFull: 'Your phone’s storage is full, so this wasn’t saved on it.',
   crashTitle: 'Something went wrong',

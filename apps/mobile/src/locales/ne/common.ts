@@ -37,7 +37,7 @@ export const common = {
   failedTitle: 'लोड हुन सकेन',
   refreshFailed: 'रिफ्रेस हुन सकेन',
   missingTitle: 'अब उपलब्ध छैन',
-  savedAsOf: '{{updatedAt, datetime}} मा सेभ गरिएको कपी देखाइएको छ।',
+  savedAsOf: 'पछिल्लो अपडेट: {{updatedAt, datetime}}',
   savedCopy: 'सेभ गरिएको कपी देखाइएको छ।',
   storageFull: 'स्टोरेज भरिएकाले यो तपाईंको फोनमा सेभ भएन।',
   crashTitle: 'केही गडबड भयो',
