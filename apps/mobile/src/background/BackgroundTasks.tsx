@@ -9,6 +9,7 @@ import { showErrorToast } from '../stores/toast';
 import { tripPlanStore } from '../stores/tripPlans';
 import { wishlistStore } from '../stores/wishlist';
 import { BadgeCounters } from './BadgeCounters';
+import { usePreloadedCore } from './usePreloadedCore';
 import { usePushMessages } from './usePushMessages';
 import { useTripPackSync } from './useTripPackSync';
 
@@ -30,6 +31,7 @@ export function BackgroundTasks(): ReactNode {
   usePushMessages();
   useTripPackSync();
   useLanguageSync();
+  usePreloadedCore();
   useEffect(() => wishlistStore.startSync(userId), [userId]);
   useEffect(() => tripPlanStore.startSync(userId), [userId]);
   useEffect(() => void flushOutbox(), [reconnectCount]);

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { Page, SectionHeading } from '../../components';
 import { usePagedQuery } from '../../data/usePagedQuery';
 import { TabHeader } from '../../navigation/TabHeader';
-import { useRecentListings } from '../../stores/recentListings';
-import { ListingGrid, ListingRail } from '../listings/ListingLists';
+import { ListingGrid } from '../listings/ListingLists';
 import { CategoryTiles } from './CategoryTiles';
 import { NextPaymentCard } from './NextPaymentCard';
+import { RecentListingsRail } from './RecentListingsRail';
 import { RegionRail } from './RegionRail';
 import { SearchLauncher } from './SearchLauncher';
 import { TripPackCards } from './TripPackCards';
@@ -15,7 +15,6 @@ import { WelcomeCard } from './WelcomeCard';
 export const NEWEST_LISTINGS_KEY = ['newestListings'] as const;
 
 export function HomeScreen(): ReactNode {
-  const recentListings = useRecentListings();
   const newest = usePagedQuery(NEWEST_LISTINGS_KEY, (client, cursor) =>
     client.listings.fetchPublished({}, cursor),
   );
@@ -34,7 +33,7 @@ export function HomeScreen(): ReactNode {
             <TripPackCards />
             <CategoryTiles />
             {hasListings && <RegionRail />}
-            <ListingRail title={t('home.recentlyViewed')} listings={recentListings} />
+            <RecentListingsRail />
             {hasListings && <SectionHeading title={t('home.newest')} />}
           </>
         }

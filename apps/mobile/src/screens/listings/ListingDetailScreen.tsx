@@ -1,6 +1,6 @@
 import { APP_LINK_PREFIX, type Listing } from '@goreto/core';
 import { t } from 'i18next';
-import { useEffect, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import {
   BelowFold,
   Button,
@@ -55,9 +55,11 @@ export function ListingDetailScreen({ route, navigation }: PageProps<'ListingDet
   const { data } = resource;
   const isOwnListing = data?.operatorId === user.id;
   useClearNotices(`listings/${listingId}`);
+  // Deferred, because recording a view writes a file and renders a rail on Home.
+  const isDrawn = useDeferredValue(true, false);
   useEffect(() => {
-    if (data !== undefined && !isOwnListing) recordListingView(listingId, data);
-  }, [listingId, data, isOwnListing]);
+    if (isDrawn && data !== undefined && !isOwnListing) recordListingView(listingId, data);
+  }, [isDrawn, listingId, data, isOwnListing]);
 
   const openBookingForm = (departureId?: string): void =>
     navigation.navigate('BookingForm', { listingId, departureId });
