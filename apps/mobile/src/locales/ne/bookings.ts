@@ -10,7 +10,7 @@ export const bookingForm = {
   phoneHint: 'सञ्चालकले यो बुकिङका लागि यही नम्बर प्रयोग गर्नुहुन्छ।',
   continue: 'भुक्तानीमा जानुहोस्',
   pay: 'अहिले {{amountPaisa, money}} तिर्नुहोस्',
-  payNote: 'जम्मा {{totalPaisa, money}}। रद्द गरे बैना फिर्ता हुँदैन।',
+  payNote: 'जम्मा {{totalPaisa, money}} हो। रद्द गरे बैना फिर्ता हुँदैन।',
   payNote_paidInFull: 'यो पूरै मूल्य हो। रद्द गरे फिर्ता हुँदैन।',
   openHeld: 'त्यो बुकिङ खोल्नुहोस्',
   terms: {

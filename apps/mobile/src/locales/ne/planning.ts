@@ -37,7 +37,8 @@ export const planner = {
   changeAnswers: 'जवाफ बदल्नुहोस्',
   save: 'योजना सेभ गर्नुहोस्',
   full: 'तपाईंका {{limit}} वटा योजना सेभ छन्। पहिले एउटा मेटाउनुहोस्।',
-  estimate: 'तलका बुकिङका लागि प्रतिव्यक्ति {{estBudgetPaisa, money}}। सुरु हुने ठाउँसम्म पुग्ने खर्च समावेश छैन।',
+  estimate:
+    'तलका बुकिङका लागि प्रतिव्यक्ति {{estBudgetPaisa, money}} लाग्छ। सुरु हुने ठाउँसम्म पुग्ने खर्च समावेश छैन।',
   withinBudget: 'तपाईंको बजेटभित्रै छ, {{differencePaisa, money}} बच्छ।',
   overBudget: 'तपाईंको बजेटभन्दा {{differencePaisa, money}} बढी भयो। केही हटाउनुहोस् वा जवाफ बदल्नुहोस्।',
   editDay: 'दिन {{number}} सच्याउनुहोस्',
