@@ -34,7 +34,7 @@ export const notices = {
     },
     traveller_cancelled: {
       title: 'तपाईंले बुकिङ रद्द गर्नुभयो',
-      body: `${TRIP} रद्द भयो। फिर्ता: {{refundPaisa, money}}।`,
+      body: `${TRIP} रद्द भयो। {{refundPaisa, money}} फिर्ता हुन्छ।`,
     },
     operator_cancelled: {
       title: 'सञ्चालकले रद्द गर्नुभयो',
