@@ -16,6 +16,7 @@ export interface Resource<Data> {
 
 export interface ListResource<Item> extends Resource<Item[]> {
   hasMore?: boolean;
+  isLoadingMore?: boolean;
   loadMore?(): void;
 }
 

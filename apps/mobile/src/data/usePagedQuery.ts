@@ -29,6 +29,7 @@ export function usePagedQuery<Item>(
     updatedAt: items ? query.dataUpdatedAt : savedCopy.initial?.savedAt,
     refresh: query.refetch,
     hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
     loadMore() {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
     },

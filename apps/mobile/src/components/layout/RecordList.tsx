@@ -50,10 +50,13 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
       }
       ListFooterComponent={
         <View style={[styles.section, { paddingBottom }]}>
-          {resource.hasMore && (
+          {/* The header's banner is out of sight when a later page fails. */}
+          {resource.hasMore && <StaleBanner resource={resource} />}
+          {resource.hasMore && !resource.error && (
             <Button
               variant="text"
               label={t('common.showMore')}
+              isBusy={resource.isLoadingMore}
               onPress={() => resource.loadMore?.()}
             />
           )}

@@ -123,6 +123,7 @@ export const bookings = {
   cancelPreview:
     'You get back {{refundPaisa, money}}.\nThe operator keeps {{keptPaisa, money}}.\nThis can’t be undone.',
   cancelConfirm: 'Yes, cancel it',
+  cancelled: 'Your booking is cancelled.',
   cancelAndRefund: 'Cancel and refund',
   keep: 'Keep my booking',
   confirm: 'Confirm booking',

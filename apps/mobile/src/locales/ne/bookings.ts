@@ -121,6 +121,7 @@ export const bookings = {
   cancelPreview:
     'तपाईंलाई {{refundPaisa, money}} फिर्ता हुन्छ।\n{{keptPaisa, money}} सञ्चालकले राख्नुहुन्छ।\nरद्द गरेपछि उल्टाउन मिल्दैन।',
   cancelConfirm: 'हो, रद्द गर्नुहोस्',
+  cancelled: 'तपाईंको बुकिङ रद्द भयो।',
   cancelAndRefund: 'रद्द गरी फिर्ता दिनुहोस्',
   keep: 'बुकिङ कायम राख्नुहोस्',
   confirm: 'पक्का गर्नुहोस्',

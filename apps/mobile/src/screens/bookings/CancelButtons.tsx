@@ -8,6 +8,7 @@ import { useNow } from '../../data/useNow';
 import { useTask } from '../../data/useTask';
 import { getServices } from '../../services';
 import { askConfirmation } from '../../stores/dialog';
+import { showToast } from '../../stores/toast';
 
 async function confirmAndCancel(booking: Booking): Promise<void> {
   const { refundPaisa, after } = applyBookingEvent(
@@ -32,6 +33,7 @@ async function confirmAndCancel(booking: Booking): Promise<void> {
     expectedRefundPaisa: refundPaisa,
     expectedKeptPaisa: keptPaisa,
   });
+  showToast(t('bookings.cancelled'));
 }
 
 export function TravellerCancelButton({ booking }: { booking: Booking }): ReactNode {

@@ -10,13 +10,37 @@ import { TripSummary } from '../listings/TripSummary';
 import { getExploreAction } from '../search/getExploreAction';
 import { SavedRow } from './SavedRow';
 
+function PriceAlertRow({ alert }: { alert: PriceAlert }): ReactNode {
+  const { listingId, title, photoId, targetPaisa, active } = alert;
+  const removeTask = useTask(() => callAction('catalogue.removePriceAlert', { listingId }));
+  return (
+    <SavedRow
+      listingId={listingId}
+      title={title}
+      isRemoving={removeTask.isRunning}
+      onRemove={removeTask.run}
+    >
+      <TripSummary
+        photoId={photoId}
+        photoSize={76}
+        title={title}
+        lines={[t('alerts.target', { targetPaisa })]}
+      >
+        <Row>
+          <Pill
+            tone={active ? 'green' : 'grey'}
+            label={t(active ? 'alerts.active' : 'alerts.inactive')}
+          />
+        </Row>
+      </TripSummary>
+    </SavedRow>
+  );
+}
+
 export function PriceAlertsScreen(): ReactNode {
   const userId = useUser().id;
   const alerts = useLiveList<PriceAlert>(['priceAlerts'], (client, ...page) =>
     client.saved.watchPriceAlerts({ userId }, ...page),
-  );
-  const removeTask = useTask((listingId: string) =>
-    callAction('catalogue.removePriceAlert', { listingId }),
   );
   return (
     <Page>
@@ -30,23 +54,7 @@ export function PriceAlertsScreen(): ReactNode {
           message: t('alerts.emptyMessage'),
           action: getExploreAction(),
         }}
-        renderItem={({ listingId, title, photoId, targetPaisa, active }) => (
-          <SavedRow listingId={listingId} title={title} onRemove={() => removeTask.run(listingId)}>
-            <TripSummary
-              photoId={photoId}
-              photoSize={76}
-              title={title}
-              lines={[t('alerts.target', { targetPaisa })]}
-            >
-              <Row>
-                <Pill
-                  tone={active ? 'green' : 'grey'}
-                  label={t(active ? 'alerts.active' : 'alerts.inactive')}
-                />
-              </Row>
-            </TripSummary>
-          </SavedRow>
-        )}
+        renderItem={(alert) => <PriceAlertRow key={alert.id} alert={alert} />}
       />
     </Page>
   );

@@ -6,12 +6,19 @@ import { Card, Column, IconButton, Row, Touchable } from '../../components';
 interface SavedRowProps {
   listingId: string;
   title: string;
+  isRemoving?: boolean;
   onRemove(): void;
   children: ReactNode;
 }
 
 /** A card that opens a listing, with a button that removes it from its list. */
-export function SavedRow({ listingId, title, onRemove, children }: SavedRowProps): ReactNode {
+export function SavedRow({
+  listingId,
+  title,
+  isRemoving,
+  onRemove,
+  children,
+}: SavedRowProps): ReactNode {
   const navigation = useNavigation();
   return (
     <Card isCompact>
@@ -25,6 +32,7 @@ export function SavedRow({ listingId, title, onRemove, children }: SavedRowProps
           icon="trash-outline"
           color="danger"
           label={t('common.removeItem', { name: title })}
+          isDisabled={isRemoving}
           onPress={onRemove}
         />
       </Row>
