@@ -69,6 +69,7 @@ export const rewards = {
   howToEarn: 'Earn 1 point for every NPR 100, when a booking completes.',
   available: 'Rewards to redeem',
   noneAvailable: 'No rewards are on offer right now. Your points don’t expire.',
+  missingPoints: '{{missingPoints, number}} to go',
   amountOff: '{{discountPaisa, money}} off',
   redeem: 'Redeem',
   confirm:

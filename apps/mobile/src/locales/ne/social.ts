@@ -69,6 +69,7 @@ export const rewards = {
   howToEarn: 'बुकिङ सम्पन्न भएपछि हरेक NPR 100 मा 1 अङ्क पाउनुहोस्।',
   available: 'साट्न मिल्ने पुरस्कार',
   noneAvailable: 'अहिले कुनै पुरस्कार उपलब्ध छैन। तपाईंको अङ्कको म्याद सकिँदैन।',
+  missingPoints: '{{missingPoints, number}} पुगेन',
   amountOff: '{{discountPaisa, money}} छुट',
   redeem: 'साट्नुहोस्',
   confirm: 'अर्को बुकिङमा {{discountPaisa, money}} छुट पाउन {{costPoints, number}} अङ्क खर्च गर्ने?',

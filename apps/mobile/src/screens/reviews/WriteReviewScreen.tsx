@@ -5,10 +5,28 @@ import { useController } from 'react-hook-form';
 import { Card, Icon, ResourcePage, Row, Touchable } from '../../components';
 import { Field, FormBody, TextField, useActionForm } from '../../components/forms';
 import { callAction } from '../../data/client';
+import { formatDay, joinFacts } from '../../i18n/format';
 import type { PageProps } from '../../navigation/routes';
 import { useLeaveWarning } from '../../navigation/useLeaveWarning';
 import { useUser } from '../../stores/session';
+import { useBooking } from '../bookings/useBooking';
+import { TripSummary } from '../listings/TripSummary';
 import { useReviews } from './useReviews';
+
+function ReviewedTrip({ bookingId }: { bookingId: string }): ReactNode {
+  const booking = useBooking(bookingId).data;
+  if (!booking) return null;
+  const { photoId, title, operatorName } = booking.trip;
+  return (
+    <Card isCompact>
+      <TripSummary
+        photoId={photoId}
+        title={title}
+        lines={[joinFacts(formatDay(booking.startDate), operatorName)]}
+      />
+    </Card>
+  );
+}
 
 function ReviewForm({
   bookingId,
@@ -26,6 +44,7 @@ function ReviewForm({
   useLeaveWarning(form.formState);
   return (
     <FormBody form={form} submitLabel={t('reviews.post')}>
+      <ReviewedTrip bookingId={bookingId} />
       <Card gap="lg">
         <Field label={t('reviews.howWasIt')} error={fieldState.error}>
           <Row role="radiogroup" aria-label={t('reviews.howWasIt')}>

@@ -6,6 +6,7 @@ import { Button, Card, IconFact, ResourceFallback, SplitRow, Text } from '../../
 import { callAction } from '../../data/client';
 import { useLiveQuery } from '../../data/useLiveQuery';
 import { useTask } from '../../data/useTask';
+import { joinFacts } from '../../i18n/format';
 import { askConfirmation } from '../../stores/dialog';
 import { useUser } from '../../stores/session';
 
@@ -16,6 +17,7 @@ function RewardRow({
 }: {
   reward: Reward;
 }): ReactNode {
+  const missingPoints = costPoints - useUser().pointsBalance;
   // Kept until a redemption succeeds, so that retrying after a lost reply spends the points once.
   const [requestId, setRequestId] = useState(randomUUID);
   const redeemTask = useTask(async () => {
@@ -35,7 +37,7 @@ function RewardRow({
           isCompact
           label={t('rewards.redeem')}
           accessibleLabel={`${t('rewards.redeem')}: ${title}`}
-          isDisabled={useUser().pointsBalance < costPoints}
+          isDisabled={missingPoints > 0}
           isBusy={redeemTask.isRunning}
           onPress={redeemTask.run}
         />
@@ -46,7 +48,10 @@ function RewardRow({
         tone="purple"
         label={title}
         value={t('rewards.amountOff', { discountPaisa })}
-        note={t('rewards.points', { count: costPoints })}
+        note={joinFacts(
+          t('rewards.points', { count: costPoints }),
+          missingPoints > 0 && t('rewards.missingPoints', { missingPoints }),
+        )}
       />
     </SplitRow>
   );
