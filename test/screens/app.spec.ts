@@ -80,6 +80,8 @@ test('finding a trip', async ({ app, texts }) => {
   for (const path of ['compare', 'wishlist', 'price-alerts']) await capturePath(app, path, path);
   await capturePath(app, 'reviews', 'listings/everest-base-camp-trek/reviews');
   await app.blockBackend();
+  // The dev server's fonts stand in for the phone's own, which need no network.
+  await app.page.route('**/fonts/**', (route) => route.continue());
   await app.openPath('home');
   await captureScreen(app, 'home-offline', texts.common.offlineTitle);
   await captureScreen(app, 'home-offline-listings', texts.home.regions);
