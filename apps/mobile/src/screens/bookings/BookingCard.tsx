@@ -1,6 +1,5 @@
 import type { Booking } from '@goreto/core';
 import { useNavigation } from '@react-navigation/native';
-import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Card, Divider, Icon, Row, Text, Touchable } from '../../components';
 import { formatMoney, formatParty, formatWeekday, joinFacts } from '../../i18n/format';
