@@ -73,6 +73,22 @@ test('a notice from before the switch is listed in Nepali', async ({ app, stack 
   await app.expectText('बुकिङ पक्का भयो');
 });
 
+test('a language whose write was lost in a restart is written again', async ({
+  openApp,
+  stack,
+}) => {
+  const userId = await stack.createAccount();
+  const app = await openApp({ locale: 'ne-NP' });
+  await app.page.route('**/Write/**', (route) => route.abort());
+  await app.signIn(userId);
+  await app.page.waitForFunction(() =>
+    localStorage['file:device.durable.user.json'].includes('"ne"'),
+  );
+  await app.page.reload();
+  await app.page.unrouteAll();
+  await app.waitForLanguageSync(userId, 'ne');
+});
+
 test('the assistant is asked to answer in Nepali', async ({ openApp, stack }) => {
   const userId = await stack.createAccount();
   await stack.createListing();

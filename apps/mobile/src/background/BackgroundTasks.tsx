@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { getClient } from '../data/client';
 import { useConnectivity } from '../data/connectivity';
 import { useLanguage } from '../i18n/language';
@@ -15,13 +15,18 @@ import { useTripPackSync } from './useTripPackSync';
 
 /** The server writes pushes and plans in the language on the user's record. */
 function useLanguageSync(): void {
-  const user = useUser();
+  // The saved user can hold a write that a restart lost, so the server's record is compared too.
+  const { id: userId, language: storedLanguage } = useUser();
   const language = useLanguage();
-  const saveLanguage = useEffectEvent(async () => {
-    if (language !== user.language)
-      await (await getClient()).accounts.updateProfile(user.id, { language });
-  });
-  useEffect(() => void saveLanguage().catch(showErrorToast), [language]);
+  // Each choice is written once, so two phones in different languages do not loop.
+  const writtenLanguage = useRef<string>(null);
+  useEffect(() => {
+    if (language === storedLanguage || language === writtenLanguage.current) return;
+    writtenLanguage.current = language;
+    getClient()
+      .then((client) => client.accounts.updateProfile(userId, { language }))
+      .catch(showErrorToast);
+  }, [userId, language, storedLanguage]);
 }
 
 /** Work that runs while a user is signed in, whatever screen is open. */
