@@ -70,7 +70,7 @@ export const bookings = {
   onTheTrail: 'On the trail',
   paidInFull: 'Paid in full',
   answerBy: 'Answer by {{deadlineAt, deadline}}',
-  payDepositBy: 'Pay by {{deadlineAt, deadline}}',
+  payDepositBy: 'Pay the deposit by {{deadlineAt, deadline}}',
   payBalanceBy: 'Pay the balance by {{deadlineAt, deadline}}',
   next: {
     traveller: {

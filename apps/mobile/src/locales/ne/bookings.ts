@@ -69,7 +69,7 @@ export const bookings = {
   onTheTrail: 'यात्रामा',
   paidInFull: 'चुक्ता',
   answerBy: '{{deadlineAt, deadline}} भित्र जवाफ दिनुहोस्',
-  payDepositBy: '{{deadlineAt, deadline}} भित्र तिर्नुहोस्',
+  payDepositBy: '{{deadlineAt, deadline}} भित्र बैना तिर्नुहोस्',
   payBalanceBy: '{{deadlineAt, deadline}} भित्र बाँकी रकम तिर्नुहोस्',
   next: {
     traveller: {
