@@ -82,7 +82,7 @@ test('a language whose write was lost in a restart is written again', async ({
   await app.page.route('**/Write/**', (route) => route.abort());
   await app.signIn(userId);
   await app.page.waitForFunction(() =>
-    localStorage['file:device.durable.user.json'].includes('"ne"'),
+    JSON.parse(localStorage['file:device.durable.user.json']).text.includes('"language":"ne"'),
   );
   await app.page.reload();
   await app.page.unrouteAll();
