@@ -10,6 +10,8 @@ export const bookingForm = {
   phoneHint: 'The operator uses it for this booking.',
   continue: 'Continue to payment',
   pay: 'Pay {{amountPaisa, money}} now',
+  payNote: 'Total {{totalPaisa, money}}. The deposit is kept if you cancel.',
+  payNote_paidInFull: 'This is the whole price. It is kept if you cancel.',
   openHeld: 'Open that booking',
   terms: {
     title: 'Before you pay',
@@ -60,7 +62,7 @@ export const bookings = {
     cancelled: 'No cancelled bookings',
   },
   emptyMessage: {
-    travellerId: 'Find a trek, stay or tour on Home, and track it here once you book.',
+    travellerId: 'Book a trek, stay or tour, and track it here.',
     operatorId: 'Bookings for your listings appear here as they arrive.',
   },
   detailTitle: 'Booking',
@@ -68,7 +70,7 @@ export const bookings = {
   onTheTrail: 'On the trail',
   paidInFull: 'Paid in full',
   answerBy: 'Answer by {{deadlineAt, deadline}}',
-  payDepositBy: 'Pay by {{deadlineAt, deadline}}',
+  payDepositBy: 'Pay the deposit by {{deadlineAt, deadline}}',
   payBalanceBy: 'Pay the balance by {{deadlineAt, deadline}}',
   next: {
     traveller: {
@@ -107,6 +109,9 @@ export const bookings = {
     'Your wallet hasn’t confirmed {{amountPaisa, money}} yet. Don’t pay again; we keep checking and will tell you.',
   checkingWithStaff:
     'Your wallet hasn’t confirmed {{amountPaisa, money}} after a day. Goreto staff are following it up.',
+  uncheckedTitle: 'If you paid, don’t pay again',
+  uncheckedMessage:
+    'We check with your wallet even while you’re offline. The result appears here when you have signal.',
   checkAgain: 'Check now',
   stillChecking: 'Your wallet hasn’t decided yet.',
   refunds: 'Refunds',
@@ -118,6 +123,7 @@ export const bookings = {
   cancelPreview:
     'You get back {{refundPaisa, money}}.\nThe operator keeps {{keptPaisa, money}}.\nThis can’t be undone.',
   cancelConfirm: 'Yes, cancel it',
+  cancelled: 'Your booking is cancelled.',
   cancelAndRefund: 'Cancel and refund',
   keep: 'Keep my booking',
   confirm: 'Confirm booking',

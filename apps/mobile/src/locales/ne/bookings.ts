@@ -10,6 +10,8 @@ export const bookingForm = {
   phoneHint: 'सञ्चालकले यो बुकिङका लागि यही नम्बर प्रयोग गर्नुहुन्छ।',
   continue: 'भुक्तानीमा जानुहोस्',
   pay: 'अहिले {{amountPaisa, money}} तिर्नुहोस्',
+  payNote: 'जम्मा {{totalPaisa, money}} हो। रद्द गरे बैना फिर्ता हुँदैन।',
+  payNote_paidInFull: 'यो पूरै मूल्य हो। रद्द गरे फिर्ता हुँदैन।',
   openHeld: 'त्यो बुकिङ खोल्नुहोस्',
   terms: {
     title: 'तिर्नुअघि',
@@ -59,7 +61,7 @@ export const bookings = {
     cancelled: 'रद्द भएको बुकिङ छैन',
   },
   emptyMessage: {
-    travellerId: '“होम” मा ट्रेक, बास वा टुर खोज्नुहोस्। बुक गरेपछि त्यसको अवस्था यहाँ देखिन्छ।',
+    travellerId: 'ट्रेक, बास वा टुर बुक गरेपछि त्यसको अवस्था यहाँ देखिन्छ।',
     operatorId: 'तपाईंका लिस्टिङमा बुकिङ आउनासाथ यहाँ देखिन्छन्।',
   },
   detailTitle: 'बुकिङ',
@@ -67,7 +69,7 @@ export const bookings = {
   onTheTrail: 'यात्रामा',
   paidInFull: 'चुक्ता',
   answerBy: '{{deadlineAt, deadline}} भित्र जवाफ दिनुहोस्',
-  payDepositBy: '{{deadlineAt, deadline}} भित्र तिर्नुहोस्',
+  payDepositBy: '{{deadlineAt, deadline}} भित्र बैना तिर्नुहोस्',
   payBalanceBy: '{{deadlineAt, deadline}} भित्र बाँकी रकम तिर्नुहोस्',
   next: {
     traveller: {
@@ -106,6 +108,8 @@ export const bookings = {
     'तपाईंको वालेटले {{amountPaisa, money}} अझै पक्का गरेको छैन। फेरि नतिर्नुहोस्; हामी जाँचिरहन्छौँ र खबर गर्छौं।',
   checkingWithStaff:
     'एक दिन बित्दा पनि तपाईंको वालेटले {{amountPaisa, money}} पक्का गरेको छैन। गोरेटो टिमले यसबारे बुझ्दै छ।',
+  uncheckedTitle: 'तिरिसक्नुभएको भए फेरि नतिर्नुहोस्',
+  uncheckedMessage: 'तपाईं अफलाइन हुँदा पनि हामी वालेटसँग जाँच्छौँ। सिग्नल आएपछि नतिजा यहीँ देखिन्छ।',
   checkAgain: 'अहिले जाँच्नुहोस्',
   stillChecking: 'वालेटबाट अझै नतिजा आएको छैन।',
   refunds: 'फिर्ता',
@@ -117,6 +121,7 @@ export const bookings = {
   cancelPreview:
     'तपाईंलाई {{refundPaisa, money}} फिर्ता हुन्छ।\n{{keptPaisa, money}} सञ्चालकले राख्नुहुन्छ।\nरद्द गरेपछि उल्टाउन मिल्दैन।',
   cancelConfirm: 'हो, रद्द गर्नुहोस्',
+  cancelled: 'तपाईंको बुकिङ रद्द भयो।',
   cancelAndRefund: 'रद्द गरी फिर्ता दिनुहोस्',
   keep: 'बुकिङ कायम राख्नुहोस्',
   confirm: 'पक्का गर्नुहोस्',

@@ -3,8 +3,9 @@ import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { RecordList, SegmentedControl } from '../../components';
 import { TabPage } from '../../navigation/TabPage';
+import { getExploreAction } from '../search/getExploreAction';
 import { BookingCard } from './BookingCard';
-import { useBookingList } from './useBookingList';
+import { BOOKING_TABS, useBookingList } from './useBookingList';
 
 function BookingList({ party, tab }: { party: BookingParty; tab: BookingTab }): ReactNode {
   return (
@@ -15,18 +16,14 @@ function BookingList({ party, tab }: { party: BookingParty; tab: BookingTab }): 
         icon: 'ticket',
         title: t(`bookings.emptyTitle.${tab}`),
         message: t(`bookings.emptyMessage.${party}`),
+        action: party === 'travellerId' ? getExploreAction() : undefined,
       }}
     />
   );
 }
 
-interface BookingTabsProps {
-  title: string;
-  party: BookingParty;
-  tabs: [BookingTab, ...BookingTab[]];
-}
-
-function BookingTabs({ title, party, tabs }: BookingTabsProps): ReactNode {
+function BookingTabs({ title, party }: { title: string; party: BookingParty }): ReactNode {
+  const tabs = BOOKING_TABS[party];
   const [tab, setTab] = useState(tabs[0]);
   return (
     <TabPage
@@ -46,21 +43,9 @@ function BookingTabs({ title, party, tabs }: BookingTabsProps): ReactNode {
 }
 
 export function TripsScreen(): ReactNode {
-  return (
-    <BookingTabs
-      title={t('bookings.mine')}
-      party="travellerId"
-      tabs={['upcoming', 'past', 'cancelled']}
-    />
-  );
+  return <BookingTabs title={t('bookings.mine')} party="travellerId" />;
 }
 
 export function IncomingBookingsScreen(): ReactNode {
-  return (
-    <BookingTabs
-      title={t('bookings.incoming')}
-      party="operatorId"
-      tabs={['waiting', 'upcoming', 'past', 'cancelled']}
-    />
-  );
+  return <BookingTabs title={t('bookings.incoming')} party="operatorId" />;
 }
