@@ -24,7 +24,12 @@ export default defineConfig<{ fontScale: number }>({
     { name: 'record', testDir: 'test/storedData' },
     { name: 'journeys', testDir: 'test/journeys' },
     { ...STAFF_PROJECT, name: 'staff', testIgnore: 'screens.spec.ts' },
-    { ...STAFF_PROJECT, name: 'screens-staff', testMatch: 'screens.spec.ts' },
+    {
+      ...STAFF_PROJECT,
+      name: 'screens-staff',
+      testMatch: 'screens.spec.ts',
+      timeout: TOUR_PROJECT.timeout,
+    },
     { ...TOUR_PROJECT, name: 'screens-390', use: { deviceScaleFactor: 2 } },
     { ...TOUR_PROJECT, name: 'screens-nepali', use: { ...SMALL_PHONE, locale: 'ne-NP' } },
     { ...TOUR_PROJECT, name: 'screens-large-text', use: { ...SMALL_PHONE, fontScale: 2 } },

@@ -1,16 +1,9 @@
 import { formatDateWithWeekday } from '@goreto/core';
 import { expect, test } from '../support/fixtures';
-
-/** Throughput is not limited, because a restart would download the app, which a phone has on disk. */
-const WEAK_SIGNAL = { offline: false, latency: 400, downloadThroughput: -1, uploadThroughput: -1 };
+import { throttleNetwork, UNLIMITED_THROUGHPUT } from '../support/weakNetwork';
 
 test.use({ viewport: { width: 360, height: 640 } });
 test.beforeAll(({ stack }) => stack.resetData('empty'));
-
-async function delayRequests({ page }) {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Network.emulateNetworkConditions', WEAK_SIGNAL);
-}
 
 function dropNextRequest({ page }, firestoreStream) {
   return page.route(`**/${firestoreStream}/**`, (route) => route.abort(), { times: 1 });
@@ -23,7 +16,7 @@ test('a traveller gets from sign-up to an offline trip pack on a weak signal', a
   const { listingId, startDate } = await stack.createDeparture();
   await app.openPath('');
   await app.fillField('Mobile number', '9841117777');
-  await delayRequests(app);
+  await throttleNetwork(app.page, UNLIMITED_THROUGHPUT);
 
   await test.step('sign up with a referral code', async () => {
     await dropNextRequest(app, 'Listen');
@@ -43,7 +36,7 @@ test('a traveller gets from sign-up to an offline trip pack on a weak signal', a
     await app.press('Choose a date');
     await app.page.getByRole('dialog').getByText(formatDateWithWeekday(startDate)).click();
     await expect(
-      app.findText('Total NPR 50,000. The deposit is kept if you cancel.'),
+      app.findText('Total NPR 50,000. The deposit isn’t refunded if you cancel.'),
     ).toBeInViewport();
   });
 

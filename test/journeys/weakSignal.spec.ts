@@ -1,6 +1,7 @@
 // On a weak signal the system reports no change of network, so these tests end an outage with
 // `unrouteAll`, which sends the app no event.
 import { expect, test } from '../support/fixtures';
+import { dropNextReply } from '../support/weakNetwork';
 
 async function restartOffline(app) {
   await app.blockBackend();
@@ -74,4 +75,25 @@ test('an earlier refusal is hidden during the next payment', async ({ app, stack
   await app.expectText(/you weren’t charged/);
   await app.press('Pay deposit');
   await app.expectNoText(/you weren’t charged/);
+});
+
+test('a traveller whose reply is lost gets one booking', async ({ app, stack }) => {
+  const { id, listingId } = await stack.createDeparture();
+  await app.signIn(await stack.createAccount(), `listings/${listingId}/book?departureId=${id}`);
+  await app.expectFact('Total', 'NPR 50,000');
+  await dropNextReply(app.page, 'bookings.create');
+
+  await app.press('Pay NPR 10,000 now');
+  await app.payInWallet();
+  await app.expectText('Deposit paid');
+  expect(await stack.listRecords('bookings', { listingId })).toHaveLength(1);
+});
+
+test('an operator whose reply is lost still sees the booking confirmed', async ({ app, stack }) => {
+  const booking = await stack.createBooking({ status: 'deposit_paid' });
+  await app.signIn(booking.operatorId, `bookings/${booking.id}`);
+  await app.expectText('Deposit paid');
+  await dropNextReply(app.page, 'bookings.confirm');
+  await app.press('Confirm booking');
+  await app.expectText('Confirmed by the operator');
 });
