@@ -11,6 +11,7 @@ export * from './endpoints';
 export * from './errors';
 export * from './files/photoUrl';
 export * from './i18n/configureI18n';
+export * from './i18n/describeError';
 export * from './listings/records';
 export * from './markShapes';
 export * from './money/formatRupees';

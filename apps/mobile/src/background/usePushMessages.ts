@@ -9,7 +9,7 @@ import { showToast } from '../stores/toast';
 
 function showPushMessage({ title, body, link = 'notices', wasOpened }: PushMessage): void {
   if (wasOpened) openLink(link);
-  else if (!isLinkOpen(link)) showToast(`${title}\n${body}`, 'success', () => openLink(link));
+  else if (!isLinkOpen(link)) showToast(`${title}\n${body}`, 'notice', () => openLink(link));
 }
 
 export function usePushMessages(): void {

@@ -1,9 +1,10 @@
+import { describeError } from '@goreto/core/startup';
 import { create } from 'zustand';
-import { describeError } from '../i18n/describeError';
 
 interface Toast {
   message: string;
-  kind: 'success' | 'error';
+  /** A `notice` is a push, which can be good or bad news. */
+  kind: 'success' | 'error' | 'notice';
   onPress?: () => void;
 }
 
@@ -19,6 +20,10 @@ export function showToast(
 
 export function showErrorToast(error: unknown): void {
   showToast(describeError(error), 'error');
+}
+
+export function hideErrorToast(): void {
+  if (useToast.getState().toast?.kind === 'error') hideToast();
 }
 
 export function hideToast(): void {

@@ -1,5 +1,5 @@
+import { describeError } from '@goreto/core';
 import type { ReactNode } from 'react';
-import { describeError } from '../../i18n/describeError';
 import { Icon, type IconName } from '../base/Icon';
 import { TONE_CLASSES, type Tone } from '../base/Pill';
 

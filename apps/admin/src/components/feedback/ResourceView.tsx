@@ -1,8 +1,7 @@
-import { hasErrorCode } from '@goreto/core';
+import { describeError, hasErrorCode } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { Resource } from '../../data/resource';
-import { describeError } from '../../i18n/describeError';
 import { Button } from '../base/Button';
 import { Banner } from './Banner';
 import { EmptyState } from './EmptyState';

@@ -1,6 +1,6 @@
+import { describeError } from '@goreto/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { describeError } from '../../i18n/describeError';
 import { Button, type ButtonProps } from '../base/Button';
 import { useToast } from '../feedback/ToastProvider';
 

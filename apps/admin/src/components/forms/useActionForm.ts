@@ -1,6 +1,7 @@
 import {
   ActionError,
   ACTIONS,
+  describeError,
   type ActionInput,
   type ActionName,
   type ActionOutput,
@@ -10,7 +11,6 @@ import type { SyntheticEvent } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useAction } from '../../data/useAction';
-import { describeError } from '../../i18n/describeError';
 
 /** The `type` of a field error whose message is already translated. */
 export const SERVER_ERROR_TYPE = 'server';

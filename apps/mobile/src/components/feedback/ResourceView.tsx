@@ -1,9 +1,8 @@
-import { hasErrorCode } from '@goreto/core/startup';
+import { describeError, hasErrorCode } from '@goreto/core/startup';
 import { t } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import type { Resource } from '../../data/resource';
 import { useRefreshTask } from '../../data/useRefreshTask';
-import { describeError } from '../../i18n/describeError';
 import { IconButton } from '../base/IconButton';
 import { Banner } from './Banner';
 import { EmptyState, type EmptyStateProps } from './EmptyState';

@@ -7,6 +7,11 @@ import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 
 const TOAST_DURATION_MS = 5000;
+const BACKGROUND_COLORS = {
+  success: colors.primaryDark,
+  error: colors.danger,
+  notice: colors.heading,
+};
 
 export function ToastHost(): ReactNode {
   const { toast } = useToast();
@@ -19,7 +24,7 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast) return null;
-  const backgroundColor = toast.kind === 'error' ? colors.danger : colors.primaryDark;
+  const backgroundColor = BACKGROUND_COLORS[toast.kind];
   return (
     // Below the header, so that Back stays reachable.
     <View role="alert" style={[styles.position, { top: insets.top + sizes.control + spacing.sm }]}>

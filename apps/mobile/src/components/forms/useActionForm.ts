@@ -1,4 +1,4 @@
-import { ActionError } from '@goreto/core';
+import { ActionError, describeError } from '@goreto/core';
 import { useEffect, useEffectEvent } from 'react';
 import {
   get,
@@ -9,7 +9,6 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { describeError } from '../../i18n/describeError';
 import { createResolver } from './createResolver';
 
 /** The `type` of a field error whose message is already translated. */

@@ -10,8 +10,8 @@ export const bookingForm = {
   phoneHint: 'The operator uses it for this booking.',
   continue: 'Continue to payment',
   pay: 'Pay {{amountPaisa, money}} now',
-  payNote: 'Total {{totalPaisa, money}}. The deposit is kept if you cancel.',
-  payNote_paidInFull: 'This is the whole price. It is kept if you cancel.',
+  payNote: 'Total {{totalPaisa, money}}. The deposit isn’t refunded if you cancel.',
+  payNote_paidInFull: 'This is the whole price. It isn’t refunded if you cancel.',
   openHeld: 'Open that booking',
   terms: {
     title: 'Before you pay',

@@ -19,7 +19,7 @@ export const admin = {
   rejectSubmit: 'विवरण अस्वीकार गर्नुहोस्',
   revoke: 'सञ्चालक अस्वीकार गर्नुहोस्',
   revokeMessage:
-    'बिक्री र सबै लिस्टिङको प्रकाशन रोकिन्छ। रद्द हुने चालु बुकिङ: {{bookingCount}}, फिर्ता हुने रकम: {{refundPaisa, money}}।',
+    'बिक्री र सबै लिस्टिङको प्रकाशन रोकिन्छ। रद्द हुने चालु बुकिङ: {{bookingCount}}, फिर्ता हुने रकम: {{refundPaisa, money}}',
   revokeSubmit: 'अस्वीकार गरी फिर्ता दिनुहोस्',
   moderationTitle: 'रिभ्यु व्यवस्थापन',
   moderationTabs: { reported: 'उजुरी', visible: 'देखिने', hidden: 'लुकाइएका' },

@@ -1,6 +1,5 @@
-import { hasErrorCode } from '@goreto/core';
+import { describeError, hasErrorCode } from '@goreto/core';
 import { t } from 'i18next';
-import { describeError } from '../../i18n/describeError';
 
 /** A refusal that the user can act on says how. Any other failure reads the same. */
 export function describeModelError(error: unknown): string {

@@ -1,10 +1,15 @@
-import { getDefaultSort, hasErrorCode, searchTitles, type SortOrder } from '@goreto/core';
+import {
+  describeError,
+  getDefaultSort,
+  hasErrorCode,
+  searchTitles,
+  type SortOrder,
+} from '@goreto/core';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { Banner, Header, Page, SectionHeading, Text, Toolbar } from '../../components';
 import { useToday } from '../../data/useNow';
 import { useServerQuery } from '../../data/useServerQuery';
-import { describeError } from '../../i18n/describeError';
 import type { PageParams, PageProps } from '../../navigation/routes';
 import { ListingGrid, ListingRail } from '../listings/ListingLists';
 import { FilterBar } from './FilterBar';

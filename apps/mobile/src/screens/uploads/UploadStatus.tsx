@@ -1,7 +1,7 @@
+import { describeError } from '@goreto/core/startup';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Banner, Button, Column, ProgressBar, Row } from '../../components';
-import { describeError } from '../../i18n/describeError';
 import type { UploadQueue } from './useUploadQueue';
 
 /** The progress or failure of the queue's first photo. */
