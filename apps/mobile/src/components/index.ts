@@ -14,6 +14,7 @@ export * from './base/Pill';
 export * from './base/SegmentedControl';
 export * from './base/Stack';
 export * from './base/Text';
+export * from './base/Tiles';
 export * from './base/ToggleRow';
 export * from './base/Touchable';
 export * from './brand/HeroCard';

@@ -13,18 +13,22 @@ import {
   Row,
   ScrollBody,
   Text,
+  Tiles,
   ToggleRow,
 } from '../../components';
 import { FormError, PhoneField, TextField, useActionForm } from '../../components/forms';
 import { useTask } from '../../data/useTask';
+import { getPageTile } from '../../navigation/getPageTile';
 import type { PageProps } from '../../navigation/routes';
 import { useLeaveWarning } from '../../navigation/useLeaveWarning';
+import { useActiveRole } from '../../stores/activeRole';
 import { useUser } from '../../stores/session';
 import { showToast } from '../../stores/toast';
 import { confirmSignOut } from './confirmSignOut';
 import { LanguageSwitch } from './LanguageSwitch';
 import { saveProfile } from './saveProfile';
 
+const TRAVELLER_SHORTCUTS = ['Wishlist', 'PriceAlerts', 'Compare', 'Rewards'] as const;
 const TOPICS = ['bookings', 'messages', 'priceAlerts'] as const;
 
 function IdentityCard(): ReactNode {
@@ -85,6 +89,7 @@ function DetailsCard(): ReactNode {
 
 export function ProfileScreen({ navigation }: PageProps<'Profile'>): ReactNode {
   const user = useUser();
+  const isTravelling = useActiveRole() === 'traveller';
   const toggleTask = useTask((changes: Partial<NotificationToggles>) =>
     saveProfile(user.id, { notifications: { ...user.notifications, ...changes } }),
   );
@@ -94,6 +99,7 @@ export function ProfileScreen({ navigation }: PageProps<'Profile'>): ReactNode {
       <Header title={t('navigation.drawer.Profile.title')} />
       <ScrollBody>
         <IdentityCard />
+        {isTravelling && <Tiles columnCount={4} tiles={TRAVELLER_SHORTCUTS.map(getPageTile)} />}
         <DetailsCard />
         <Card title={t('profile.language')} icon="language" gap="xs">
           <LanguageSwitch />

@@ -10,10 +10,9 @@ import {
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Card, Column } from '../../components';
+import { Card, Column, Tiles } from '../../components';
 import { Field, PickerRow, TextField, type ActionForm } from '../../components/forms';
 import { CATEGORY_STYLES } from '../listings/categoryStyles';
-import { Tiles } from '../operator/Tiles';
 import { PlaceSheet } from '../places/PlaceSheet';
 import { getDefaultStartTime } from './getDefaultStartTime';
 

@@ -3,13 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, Card } from '../../components';
+import { Banner, Button, Card, Tiles, type Tile } from '../../components';
 import { callAction } from '../../data/client';
 import { useTask } from '../../data/useTask';
 import { askConfirmation } from '../../stores/dialog';
 import { showListing } from '../listings/useListing';
 import { saveListingDraft } from '../listingWizard/listingDrafts';
-import { Tiles, type Tile } from '../operator/Tiles';
 import { OwnListingSummary } from './OwnListingSummary';
 import { PriceSheet } from './PriceSheet';
 

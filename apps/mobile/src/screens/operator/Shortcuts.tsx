@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { DRAWER_ITEMS } from '../../navigation/drawerItems';
-import { Tiles } from './Tiles';
+import { Tiles } from '../../components';
+import { getPageTile } from '../../navigation/getPageTile';
 
 const PAGE_NAMES = ['Earnings', 'OperatorReviews', 'Verification'] as const;
 
@@ -12,11 +12,7 @@ export function Shortcuts({ operatorId }: { operatorId: string }): ReactNode {
     <Tiles
       columnCount={4}
       tiles={[
-        ...PAGE_NAMES.map((name) => ({
-          ...DRAWER_ITEMS[name],
-          label: t(`navigation.drawer.${name}.title`),
-          onPress: () => navigation.navigate(name),
-        })),
+        ...PAGE_NAMES.map(getPageTile),
         {
           icon: 'storefront',
           tone: 'blue',

@@ -1,10 +1,12 @@
 import { parseSearchText } from '@goreto/core';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
-import { Header, ListRow, Page, ScrollBody, Toolbar } from '../../components';
+import { BelowFold, Header, ListRow, Page, ScrollBody, Toolbar } from '../../components';
 import { joinFacts } from '../../i18n/format';
 import type { PageParams, PageProps } from '../../navigation/routes';
 import { recordSearch } from '../../stores/recentSearches';
+import { CategoryTiles } from '../home/CategoryTiles';
+import { RegionRail } from '../home/RegionRail';
 import { PlaceRows } from '../places/PlaceRows';
 import { listActiveChips } from './filterChips';
 import { SearchBox } from './SearchBox';
@@ -50,7 +52,13 @@ export function SearchScreen({ navigation }: PageProps<'Search'>): ReactNode {
             />
           </>
         ) : (
-          <SearchShortcuts onSelect={(selected) => showResults({ text: selected })} />
+          <>
+            <SearchShortcuts onSelect={(selected) => showResults({ text: selected })} />
+            <BelowFold>
+              <RegionRail />
+              <CategoryTiles />
+            </BelowFold>
+          </>
         )}
       </ScrollBody>
     </Page>

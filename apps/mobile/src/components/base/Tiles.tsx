@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconSquare, Text, Touchable, useIsLargeText, type IconName } from '../../components';
 import { colors, radii, spacing, type Tone } from '../../theme';
+import { IconSquare, type IconName } from './Icon';
+import { Text, useIsLargeText } from './Text';
+import { Touchable } from './Touchable';
 
 export interface Tile {
   icon: IconName;
