@@ -19,7 +19,6 @@ export default defineConfig<{ fontScale: number }>({
     launchOptions: getChromiumOptions(),
   },
   projects: [
-    // First, because listeners that closed pages leave in the emulator would slow its large seed.
     { ...TOUR_PROJECT, name: 'screens-360', use: SMALL_PHONE },
     { name: 'record', testDir: 'test/storedData' },
     { name: 'journeys', testDir: 'test/journeys' },

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { connectToStack } from './connectToStack';
+import { trackListeners } from './trackListeners';
 
 function announceConnectivity(isOnline) {
   Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
@@ -70,14 +71,17 @@ export const test = baseTest.extend({
   openApp: async ({ browser, stack }, provide) => {
     const pages = [];
     const pageErrors = [];
+    const listenerRemovers = [];
     await provide(async (contextOptions) => {
       const page = await browser.newPage(contextOptions);
       page.on('pageerror', (error) => pageErrors.push(error.stack));
       pages.push(page);
+      listenerRemovers.push(trackListeners(page));
       return createDriver(page, stack);
     });
     await stack.standIns.wallet.setBehaviour({ paymentMode: 'complete', refundMode: 'complete' });
     await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(listenerRemovers.map((removeListeners) => removeListeners()));
     expect(pageErrors).toEqual([]);
   },
 
