@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, context, type BuildOptions } from 'esbuild';
 import backendPackage from '../backend/package.json' with { type: 'json' };
@@ -28,6 +28,14 @@ function getBuildOptions(entryPath: string, outputDirectory: string): BuildOptio
   };
 }
 
+/** esbuild leaves regular expressions unescaped, and Node loads an ASCII file faster. */
+async function escapeNonAscii(filePath: string): Promise<void> {
+  const source = await readFile(filePath, 'utf8');
+  const toEscape = (character: string): string =>
+    `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  await writeFile(filePath, source.replace(/[\u0080-\uffff]/g, toEscape));
+}
+
 /** Writes a directory that installs and deploys by itself. Returns the bundled source paths. */
 export async function bundleFunctions(
   entryPath: string,
@@ -36,7 +44,12 @@ export async function bundleFunctions(
   const { metafile } = await build({
     ...getBuildOptions(entryPath, outputDirectory),
     metafile: true,
+    // Names and short lines are kept for the stack frames in logs.
+    minifyWhitespace: true,
+    minifySyntax: true,
+    lineLimit: 100,
   });
+  await escapeNonAscii(path.join(outputDirectory, 'index.js'));
   const lockedPackages = lockfile.packages as Record<string, { version?: string }>;
   const manifest = {
     name: 'goreto-functions',
