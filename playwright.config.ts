@@ -16,7 +16,8 @@ export default defineConfig<{ fontScale: number }>({
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: getChromiumOptions(),
+    // Without a graphics card, an emulated GPU is slower than software compositing.
+    launchOptions: getChromiumOptions(['--disable-gpu']),
   },
   projects: [
     { ...TOUR_PROJECT, name: 'screens-360', use: SMALL_PHONE },

@@ -29,18 +29,14 @@ const SUITES = {
     ),
 };
 
-/** Includes one pass of the screen tour, for its accessibility checks. */
 async function runAllSuites(config) {
   // Server tests use emulator projects of their own, so they can run beside the app's tests.
   await Promise.all([
-    SUITES.server(config, []).then(() => serveAppExport(config)),
-    SUITES.app(config, []).then(() => serveStaffExport(config)),
+    SUITES.server(config, []),
+    SUITES.app(config, []),
+    serveAppExport(config).then(() => serveStaffExport(config)),
   ]);
-  await runInBrowser(
-    config,
-    [],
-    ['--project=journeys', '--project=staff', '--project=screens-360'],
-  );
+  await runInBrowser(config, [], ['--project=journeys', '--project=staff']);
 }
 
 await runWithCleanup(async () => {

@@ -1,6 +1,8 @@
 /** Returns the test login's token from the page's URL, and removes it so that a reload does not reuse it. */
 export function takeLoginToken(): string | null {
-  const loginToken = new URLSearchParams(location.search).get('loginToken');
-  if (loginToken) history.replaceState(null, '', location.pathname);
+  const url = new URL(location.href);
+  const loginToken = url.searchParams.get('loginToken');
+  url.searchParams.delete('loginToken');
+  if (loginToken) history.replaceState(null, '', url);
   return loginToken;
 }

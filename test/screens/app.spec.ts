@@ -23,8 +23,12 @@ test.beforeAll(({ stack }) => stack.resetData('sample'));
 // After a lost session every path shows Sign-in, which would pass the checks in place of its screen.
 test.afterEach(({ app, texts }) => app.expectNoText(texts.account.google));
 
+/** Navigates within the running app, which is faster than loading it again. */
 async function capturePath(app, name, path) {
-  await app.openPath(path);
+  await app.page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/${path}`);
   await captureScreen(app, name);
 }
 
@@ -33,7 +37,8 @@ async function findBookingId(stack, status) {
 }
 
 test('signing in', async ({ app, stack, texts: { account } }) => {
-  await capturePath(app, 'sign-in', '');
+  await app.openPath('');
+  await captureScreen(app, 'sign-in');
   await app.fillField(account.mobileNumber, '9841112222');
   await app.press(account.sendCode);
   await captureScreen(app, 'sign-in-code', account.codeTitle);

@@ -25,11 +25,9 @@ function createDriver(page, stack) {
       await expect(page.getByRole('progressbar')).toHaveCount(0);
     },
 
-    /** Signs in on the page at `path`. A test login drops the URL's query, so it is put back. */
     async signIn(path, userId = 'admin') {
-      const [pathname, query] = path.split('?');
-      await this.openPath(`${pathname}?loginToken=${await stack.createLoginToken(userId)}`);
-      if (query) await page.evaluate((search) => history.pushState(null, '', search), `?${query}`);
+      await page.goto(await stack.createLoginUrl(`${stack.urls.staff}/${path}`, userId));
+      await this.waitForContent();
     },
 
     async submitForm(valuesByLabel, submitLabel) {

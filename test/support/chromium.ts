@@ -7,13 +7,14 @@ export function findChromium() {
   return process.env.CHROMIUM_PATH ?? paths.find(Boolean) ?? undefined;
 }
 
-export function getChromiumOptions() {
+export function getChromiumOptions(extraArgs: string[] = []) {
   return {
     executablePath: findChromium(),
     // On errors the Firestore client probes an outside host.
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       '--disable-background-networking',
+      ...extraArgs,
     ],
   };
 }

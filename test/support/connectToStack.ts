@@ -34,6 +34,13 @@ export function connectToStack() {
       await deleteResource(`${urls.auth}/${projectPath}/accounts`);
       await seedData(context, dataSet);
     },
+    /** Returns a link that opens `pageUrl` signed in as `userId`. */
+    async createLoginUrl(pageUrl: string, userId: string) {
+      const url = new URL(pageUrl);
+      url.searchParams.set('loginToken', await context.auth.createCustomToken(userId));
+      return url.href;
+    },
+
     async readSignInCode(phone: string) {
       const [message] = await standIns.sms.listEntries(phone);
       return message?.text.match(/\d{6}/)?.[0];

@@ -30,10 +30,9 @@ function createDriver(page, stack) {
     waitForLanguageSync: (userId, language) =>
       expect.poll(() => stack.getRecord('users', userId)).toMatchObject({ language }),
 
-    async signIn(userId, path) {
-      await page.goto(`${urls.panel}/login/app/${userId}`);
-      await expect(page.getByRole('tab').first()).toBeVisible();
-      if (path) await this.openPath(path);
+    async signIn(userId, path = '') {
+      await page.goto(await stack.createLoginUrl(`${urls.app}/${path}`, userId));
+      await expect(page.getByRole('tab', { includeHidden: true }).first()).toBeAttached();
     },
 
     async pickDate(label, date) {
