@@ -7,10 +7,11 @@ import { seedData, type DataSet } from '../../dev/sample/seedData';
 import { createRpcClient } from '../../dev/server/createRpcClient';
 import { getUrls, PROJECT_ID } from '../../dev/stack/addresses';
 import { readStackConfig } from '../../dev/stack/environment';
+import { fetchFromEmulator } from './fetchFromEmulator';
 import { recordIndexUsage } from './indexUsage';
 
 async function deleteResource(url: string) {
-  const response = await fetch(url, { method: 'DELETE' });
+  const response = await fetchFromEmulator(url, { method: 'DELETE' });
   if (!response.ok) throw new Error(`DELETE ${url} failed: ${await response.text()}`);
 }
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { getUrls, PROJECT_ID } from '../../dev/stack/addresses';
 import { readStackConfig } from '../../dev/stack/environment';
 import declared from '../../firestore.indexes.json' with { type: 'json' };
+import { fetchFromEmulator } from './fetchFromEmulator';
 
 // The emulator runs any query, but it reports the composite indexes that production would need.
 
@@ -26,7 +27,7 @@ function getUsagePath() {
 export async function recordIndexUsage(projectId: string) {
   const { firestore } = getUrls(readStackConfig().basePort);
   const database = `projects/${projectId}/databases/(default)`;
-  const response = await fetch(
+  const response = await fetchFromEmulator(
     `${firestore}/emulator/v1/projects/${projectId}:indexUsage?database=${database}`,
   );
   const { reports = [] } = await response.json();

@@ -1,5 +1,6 @@
 // The emulator keeps a closed page's listeners and reruns their queries on every write, so that after
 // a hundred pages a write takes 400 ms. Closing the channel does not release them; `removeTarget` does.
+import { fetchFromEmulator } from './fetchFromEmulator';
 
 function createChannel() {
   return { url: null, messageCount: 0, targetIds: new Set() };
@@ -25,7 +26,7 @@ async function removeTargets(sessionId, { url, messageCount, targetIds }) {
     body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
   );
   const query = { VER: 8, database, SID: sessionId, RID: Number(url.searchParams.get('RID')) + 1 };
-  await fetch(`${url.origin}${url.pathname}?${new URLSearchParams(query)}`, {
+  await fetchFromEmulator(`${url.origin}${url.pathname}?${new URLSearchParams(query)}`, {
     method: 'POST',
     body,
   });
