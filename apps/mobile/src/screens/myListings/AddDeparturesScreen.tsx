@@ -47,11 +47,6 @@ export function AddDeparturesScreen({ route, navigation }: PageProps<'AddDepartu
     <Page>
       <Header title={t('myDepartures.add')} />
       <FormBody form={form} submitLabel={t('myDepartures.save')}>
-        {listing && (
-          <Card isCompact>
-            <OwnListingSummary listing={listing} />
-          </Card>
-        )}
         <Card gap="lg">
           <ChoiceField
             control={control}
@@ -92,6 +87,12 @@ export function AddDeparturesScreen({ route, navigation }: PageProps<'AddDepartu
             max={MAX_CAPACITY}
           />
         </Card>
+        {/* Last, so that its late arrival does not move the fields under a finger. */}
+        {listing && (
+          <Card isCompact>
+            <OwnListingSummary listing={listing} />
+          </Card>
+        )}
       </FormBody>
     </Page>
   );
