@@ -1,12 +1,12 @@
 import { getLatestEntry, type Booking, type Payment } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Banner, Button } from '../../components';
+import { Banner } from '../../components';
 import { callAction } from '../../data/client';
 import { useLiveRecord } from '../../data/useLiveQuery';
-import { useTask } from '../../data/useTask';
 import { showToast } from '../../stores/toast';
 import { usePayingBookingId } from './payBooking';
+import { PaymentCheckBanner } from './PaymentCheckBanner';
 
 /** The booking's open payment, once the payer has submitted it and while the wallet is undecided. */
 export function useProcessingPayment(booking: Booking | null | undefined): Payment | null {
@@ -19,24 +19,20 @@ export function useProcessingPayment(booking: Booking | null | undefined): Payme
 }
 
 function ProcessingBanner({ payment }: { payment: Payment }): ReactNode {
-  const checkTask = useTask(async () => {
+  async function checkAgain(): Promise<void> {
     const { state } = await callAction('bookings.checkPayment', { paymentId: payment.id });
     if (state === 'initiated') showToast(t('bookings.stillChecking'));
-  });
+  }
   const message = t(
     payment.needsAttention ? 'bookings.checkingWithStaff' : 'bookings.checkingMessage',
     { amountPaisa: payment.amountPaisa },
   );
   return (
-    <Banner tone="blue" icon="sync-circle" title={t('bookings.checkingTitle')} message={message}>
-      <Button
-        isCompact
-        variant="neutral"
-        label={t('bookings.checkAgain')}
-        isBusy={checkTask.isRunning}
-        onPress={checkTask.run}
-      />
-    </Banner>
+    <PaymentCheckBanner
+      title={t('bookings.checkingTitle')}
+      message={message}
+      onCheck={checkAgain}
+    />
   );
 }
 

@@ -1,10 +1,9 @@
 import { ActionError, type Booking } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { Banner, Button } from '../../components';
 import type { Resource } from '../../data/resource';
-import { useTask } from '../../data/useTask';
 import { checkPayment, usePayingBookingId, useUncheckedPaymentIds } from './payBooking';
+import { PaymentCheckBanner } from './PaymentCheckBanner';
 
 /** The id of the payment whose result the phone has not learned since the wallet closed. */
 export function useUncheckedPaymentId({
@@ -28,23 +27,14 @@ export function UncheckedPaymentBanner({
   bookingId,
   paymentId,
 }: UncheckedPaymentBannerProps): ReactNode {
-  const checkTask = useTask(async () => {
+  async function checkAgain(): Promise<void> {
     if (!(await checkPayment(bookingId, paymentId))) throw new ActionError('unreachable');
-  });
+  }
   return (
-    <Banner
-      tone="blue"
-      icon="sync-circle"
+    <PaymentCheckBanner
       title={t('bookings.uncheckedTitle')}
       message={t('bookings.uncheckedMessage')}
-    >
-      <Button
-        isCompact
-        variant="neutral"
-        label={t('bookings.checkAgain')}
-        isBusy={checkTask.isRunning}
-        onPress={checkTask.run}
-      />
-    </Banner>
+      onCheck={checkAgain}
+    />
   );
 }
