@@ -1,6 +1,7 @@
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: the full browser builds its own UI for every new context. */
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromium() {
   const paths = COMMAND_NAMES.map((name) => which.sync(name, { nothrow: true }));
