@@ -1,12 +1,20 @@
 // The emulator keeps a closed page's listeners and reruns their queries on every write, so that after
 // a hundred pages a write takes 400 ms. Closing the channel does not release them; `removeTarget` does.
 import { fetchFromEmulator } from './fetchFromEmulator';
+import type { Page } from '@playwright/test';
 
-function createChannel() {
-  return { url: null, messageCount: 0, targetIds: new Set() };
+interface Channel {
+  /** The URL of the channel's latest request. */
+  url?: URL;
+  messageCount: number;
+  targetIds: Set<number>;
 }
 
-function recordMessages(channel, url, body) {
+function createChannel(): Channel {
+  return { messageCount: 0, targetIds: new Set() };
+}
+
+function recordMessages(channel: Channel, url: URL, body: string | null) {
   channel.url = url;
   for (const [name, value] of new URLSearchParams(body ?? '')) {
     if (!name.endsWith('___data__')) continue;
@@ -18,14 +26,15 @@ function recordMessages(channel, url, body) {
 }
 
 /** Sends the request that the SDK would send next on `channel`, had the page unsubscribed. */
-async function removeTargets(sessionId, { url, messageCount, targetIds }) {
-  if (targetIds.size === 0) return;
-  const database = url.searchParams.get('database');
-  const body = new URLSearchParams({ count: targetIds.size, ofs: messageCount });
+async function removeTargets(sessionId: string, { url, messageCount, targetIds }: Channel) {
+  if (!url || targetIds.size === 0) return;
+  const database = url.searchParams.get('database') ?? '';
+  const body = new URLSearchParams({ count: `${targetIds.size}`, ofs: `${messageCount}` });
   [...targetIds].forEach((removeTarget, index) =>
     body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget })),
   );
-  const query = { VER: 8, database, SID: sessionId, RID: Number(url.searchParams.get('RID')) + 1 };
+  const requestId = Number(url.searchParams.get('RID')) + 1;
+  const query = { VER: '8', database, SID: sessionId, RID: `${requestId}` };
   await fetchFromEmulator(`${url.origin}${url.pathname}?${new URLSearchParams(query)}`, {
     method: 'POST',
     body,
@@ -33,8 +42,8 @@ async function removeTargets(sessionId, { url, messageCount, targetIds }) {
 }
 
 /** Follows `page`'s Firestore channels. Returns a function that removes the listeners left on them. */
-export function trackListeners(page) {
-  const channelsBySessionId = new Map();
+export function trackListeners(page: Page) {
+  const channelsBySessionId = new Map<string, Channel>();
   // A channel's first request has no session id. The next one has.
   let newestChannel = createChannel();
   page.on('response', (response) => {
@@ -45,7 +54,7 @@ export function trackListeners(page) {
     if (!sessionId) newestChannel = createChannel();
     else if (!channelsBySessionId.has(sessionId)) channelsBySessionId.set(sessionId, newestChannel);
     if (request.method() === 'POST')
-      recordMessages(channelsBySessionId.get(sessionId) ?? newestChannel, url, request.postData());
+      recordMessages(channelsBySessionId.get(sessionId ?? '') ?? newestChannel, url, request.postData());
   });
   return () => Promise.all([...channelsBySessionId].map((entry) => removeTargets(...entry)));
 }
