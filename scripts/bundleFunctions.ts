@@ -1,13 +1,13 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, context, type BuildOptions } from 'esbuild';
 import backendPackage from '../backend/package.json' with { type: 'json' };
 import lockfile from '../package-lock.json' with { type: 'json' };
 import { ROOT_DIRECTORY } from './paths';
 
-/** Installed by Cloud Functions. Everything else is inlined, which shortens a cold start. */
+/** The SDKs, and packages that load on first use. Inlining all others shortens a cold start. */
 const EXTERNAL_PACKAGES = Object.keys(backendPackage.dependencies).filter((name) =>
-  /^(firebase-|pdfkit$|@expo-google-fonts\/)/.test(name),
+  /^(firebase-|pdfkit$|i18next$|@expo-google-fonts\/)/.test(name),
 );
 
 /** Node parses this JSON file several times faster than the same data inlined as a literal. */
@@ -28,14 +28,6 @@ function getBuildOptions(entryPath: string, outputDirectory: string): BuildOptio
   };
 }
 
-/** esbuild leaves regular expressions unescaped, and Node loads an ASCII file faster. */
-async function escapeNonAscii(filePath: string): Promise<void> {
-  const source = await readFile(filePath, 'utf8');
-  const toEscape = (character: string): string =>
-    `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-  await writeFile(filePath, source.replace(/[\u0080-\uffff]/g, toEscape));
-}
-
 /** Writes a directory that installs and deploys by itself. Returns the bundled source paths. */
 export async function bundleFunctions(
   entryPath: string,
@@ -49,7 +41,7 @@ export async function bundleFunctions(
     minifySyntax: true,
     lineLimit: 100,
   });
-  await escapeNonAscii(path.join(outputDirectory, 'index.js'));
+
   const lockedPackages = lockfile.packages as Record<string, { version?: string }>;
   const manifest = {
     name: 'goreto-functions',

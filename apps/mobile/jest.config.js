@@ -14,6 +14,11 @@ function createProject(platform) {
     // Slow tests whose result does not depend on the platform run once, on Android.
     testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     testEnvironment: '<rootDir>/test/environment.js',
+    // The `es6` entry exports only an ES module, which Jest cannot resolve. `core` is the same source.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^libphonenumber-js/core/es6$': 'libphonenumber-js/core',
+    },
     transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions], ...preset.transform },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES}|.*\\.mjs$)`],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],

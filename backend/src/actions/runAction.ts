@@ -1,5 +1,6 @@
 import {
   ACTIONS,
+  getInputSchema,
   ActionError,
   isErrorCode,
   type ActionAccess,
@@ -44,7 +45,7 @@ export async function runAction<Name extends ActionName>(
 ): Promise<ActionOutput<Name>> {
   const definition = ACTIONS[name];
   const caller = await authorizeCaller(context, definition.access, identity);
-  const input = parseInput(definition.input, rawInput);
+  const input = parseInput(getInputSchema(name), rawInput);
   // TypeScript cannot correlate the schema, caller and handler that one `name` selects.
   const handler = HANDLERS[name] as (...parameters: unknown[]) => Promise<ActionOutput<Name>>;
   const runHandler = (): Promise<ActionOutput<Name>> => handler(context, input, caller);

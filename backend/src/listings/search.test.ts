@@ -4,7 +4,7 @@ import {
   CATEGORIES,
   DAY_MS,
   findPriceBeforeDrop,
-  listingFormSchema,
+  getListingFormSchema,
   searchListings,
   SORT_ORDERS,
   toListingFormValues,
@@ -87,7 +87,7 @@ test.each([
   const changePrice = (stored, price) =>
     buildListing(
       stored,
-      listingFormSchema.parse({ ...toListingFormValues(stored), price }),
+      getListingFormSchema().parse({ ...toListingFormValues(stored), price }),
       0,
       stored,
     );

@@ -4,7 +4,7 @@ import {
   getRegionFormValues,
   getRouteFormValues,
   isStay,
-  listingFormSchema,
+  getListingFormSchema,
   splitWords,
   type Listing,
   type ListingFormValues,
@@ -24,7 +24,7 @@ function buildSampleListing(offer: SampleOffer, values: Partial<ListingFormValue
     [...BASE_ACCOUNTS, ...OTHER_OPERATORS].find((account) => account.id === operatorId)
       ?.businessName ?? '';
   const photos = offer.scenes.map((scene, index) => getSamplePhotoId(scene, `${id}-${index}`));
-  const content = listingFormSchema.parse({
+  const content = getListingFormSchema().parse({
     ...values,
     title,
     description,

@@ -29,12 +29,21 @@ export const ACTIONS = {
 };
 
 type Actions = typeof ACTIONS;
+type InputSchema<Name extends ActionName> = ReturnType<Actions[Name]['input']>;
 
 export type ActionName = keyof Actions;
 export type AccessOf<Name extends ActionName> = Actions[Name]['access'];
-export type ActionInput<Name extends ActionName> = z.input<Actions[Name]['input']>;
-export type ParsedActionInput<Name extends ActionName> = z.output<Actions[Name]['input']>;
+export type ActionInput<Name extends ActionName> = z.input<InputSchema<Name>>;
+export type ParsedActionInput<Name extends ActionName> = z.output<InputSchema<Name>>;
 export type ActionOutput<Name extends ActionName> = DeclaredType<Actions[Name]['output']>;
+
+const inputSchemas = new Map<ActionName, z.ZodType>();
+
+/** Builds a schema on first use, because a process needs only a few of them. */
+export function getInputSchema<Name extends ActionName>(name: Name): InputSchema<Name> {
+  if (!inputSchemas.has(name)) inputSchemas.set(name, ACTIONS[name].input());
+  return inputSchemas.get(name) as InputSchema<Name>;
+}
 
 export function isActionName(name: unknown): name is ActionName {
   return typeof name === 'string' && Object.hasOwn(ACTIONS, name);

@@ -15,7 +15,7 @@ interface ActionDefinition {
   /** Keeps an admin action that changes nothing out of the audit log. */
   isReadOnly?: true;
   /** A custom zod message is an error code, so the form and the server report the same cause. */
-  input: z.ZodType;
+  input: () => z.ZodType;
   output: TypeDeclaration<unknown>;
 }
 

@@ -40,33 +40,42 @@ export const profileSchema = z.object({
 export const accountActions = defineActions({
   'account.sendCode': {
     access: 'public',
-    input: z.object({ phone: phoneField, language: languageField.nullish() }),
+    input: () => z.object({ phone: phoneField, language: languageField.nullish() }),
     output: declareType<{ phone: string }>(),
   },
   'account.verifyCode': {
     access: 'public',
-    input: z.object({ phone: phoneField, code: signInCodeField }),
+    input: () => z.object({ phone: phoneField, code: signInCodeField }),
     output: declareType<{ customToken: string }>(),
   },
-  'account.requestDeletion': { access: 'user', input: z.object({}), output: declareType<void>() },
-  'account.withdrawDeletion': { access: 'user', input: z.object({}), output: declareType<void>() },
+  'account.requestDeletion': {
+    access: 'user',
+    input: () => z.object({}),
+    output: declareType<void>(),
+  },
+  'account.withdrawDeletion': {
+    access: 'user',
+    input: () => z.object({}),
+    output: declareType<void>(),
+  },
   'staff.completeDeletion': {
     access: 'admin',
-    input: z.object({ userId: idField }),
+    input: () => z.object({ userId: idField }),
     output: declareType<void>(),
   },
   'account.setPushToken': {
     access: 'user',
-    input: z.object({ pushToken: z.string().min(1).max(4096).nullable() }),
+    input: () => z.object({ pushToken: z.string().min(1).max(4096).nullable() }),
     output: declareType<void>(),
   },
   'account.createUser': {
     access: 'authenticated',
-    input: z.object({
-      name: nameField,
-      referralCode: referralCodeField.nullish(),
-      language: languageField.nullish(),
-    }),
+    input: () =>
+      z.object({
+        name: nameField,
+        referralCode: referralCodeField.nullish(),
+        language: languageField.nullish(),
+      }),
     output: declareType<User>(),
   },
 });

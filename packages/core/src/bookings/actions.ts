@@ -30,49 +30,51 @@ const guestSchema = z
 export const bookingActions = defineActions({
   'bookings.create': {
     access: 'authenticated',
-    input: bookingFormSchema.extend({
-      listingId: idField,
-      /** A retry with the same id returns the same booking. */
-      requestId: idField,
-      voucherId: idField.nullish(),
-      /** The amounts on the traveller's screen. Different amounts are refused, never charged. */
-      expectedTotalPaisa: z.int(),
-      expectedDepositPaisa: z.int(),
-    }),
+    input: () =>
+      bookingFormSchema.extend({
+        listingId: idField,
+        /** A retry with the same id returns the same booking. */
+        requestId: idField,
+        voucherId: idField.nullish(),
+        /** The amounts on the traveller's screen. Different amounts are refused, never charged. */
+        expectedTotalPaisa: z.int(),
+        expectedDepositPaisa: z.int(),
+      }),
     output: declareType<Booking>(),
   },
   'bookings.cancel': {
     access: 'authenticated',
-    input: z.object({
-      bookingId: idField,
-      expectedRefundPaisa: z.int(),
-      expectedKeptPaisa: z.int(),
-    }),
+    input: () =>
+      z.object({
+        bookingId: idField,
+        expectedRefundPaisa: z.int(),
+        expectedKeptPaisa: z.int(),
+      }),
     output: declareType<Booking>(),
   },
   'bookings.setGuests': {
     access: 'authenticated',
-    input: z.object({ bookingId: idField, guests: z.array(guestSchema).max(MAX_TRAVELLERS) }),
+    input: () => z.object({ bookingId: idField, guests: z.array(guestSchema).max(MAX_TRAVELLERS) }),
     output: declareType<void>(),
   },
   'bookings.issueInvoice': {
     access: 'user',
-    input: z.object({ invoiceId: idField }),
+    input: () => z.object({ invoiceId: idField }),
     output: declareType<{ url: string }>(),
   },
   'bookings.cancelAsOperator': {
     access: 'operator',
-    input: z.object({ bookingId: idField, reason: reasonField }),
+    input: () => z.object({ bookingId: idField, reason: reasonField }),
     output: declareType<Booking>(),
   },
   'bookings.confirm': {
     access: 'operator',
-    input: z.object({ bookingId: idField }),
+    input: () => z.object({ bookingId: idField }),
     output: declareType<Booking>(),
   },
   'bookings.decline': {
     access: 'operator',
-    input: z.object({ bookingId: idField, reason: reasonField }),
+    input: () => z.object({ bookingId: idField, reason: reasonField }),
     output: declareType<Booking>(),
   },
 });

@@ -8,22 +8,22 @@ const threadSchema = z.object({ threadId: idField });
 export const chatActions = defineActions({
   'account.openThread': {
     access: 'user',
-    input: z.union([z.object({ bookingId: idField }), z.object({ listingId: idField })]),
+    input: () => z.union([z.object({ bookingId: idField }), z.object({ listingId: idField })]),
     output: declareType<{ threadId: string }>(),
   },
   'account.markThreadRead': {
     access: 'authenticated',
-    input: threadSchema,
+    input: () => threadSchema,
     output: declareType<void>(),
   },
   'account.setThreadBlocked': {
     access: 'authenticated',
-    input: threadSchema.extend({ isBlocked: z.boolean() }),
+    input: () => threadSchema.extend({ isBlocked: z.boolean() }),
     output: declareType<void>(),
   },
   'account.reportThread': {
     access: 'authenticated',
-    input: threadSchema.extend({ reason: reasonField }),
+    input: () => threadSchema.extend({ reason: reasonField }),
     output: declareType<void>(),
   },
 });

@@ -15,20 +15,21 @@ function createJpegField(maxBytes: number): z.ZodType<string, string> {
 export const fileActions = defineActions({
   'catalogue.uploadPhoto': {
     access: 'operator',
-    input: z.object({
-      full: createJpegField(MAX_PHOTO_BYTES),
-      thumbnail: createJpegField(MAX_THUMBNAIL_BYTES),
-    }),
+    input: () =>
+      z.object({
+        full: createJpegField(MAX_PHOTO_BYTES),
+        thumbnail: createJpegField(MAX_THUMBNAIL_BYTES),
+      }),
     output: declareType<{ id: string }>(),
   },
   'account.uploadDocument': {
     access: 'user',
-    input: z.object({ full: createJpegField(MAX_PHOTO_BYTES) }),
+    input: () => z.object({ full: createJpegField(MAX_PHOTO_BYTES) }),
     output: declareType<{ id: string }>(),
   },
   'account.getDocumentUrl': {
     access: 'user',
-    input: z.object({ fileId: idField }),
+    input: () => z.object({ fileId: idField }),
     output: declareType<{ url: string }>(),
   },
 });

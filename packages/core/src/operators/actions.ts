@@ -24,33 +24,33 @@ const submissionSchema = z.object({ operatorId: idField, submissionId: idField }
 export const operatorActions = defineActions({
   'account.submitVerification': {
     access: 'user',
-    input: businessDetailsSchema,
+    input: () => businessDetailsSchema,
     output: declareType<void>(),
   },
   'account.getStatement': {
     access: 'user',
-    input: z.object({ operatorId: idField }),
+    input: () => z.object({ operatorId: idField }),
     output: declareType<Statement>(),
   },
   'staff.approveSubmission': {
     access: 'admin',
-    input: submissionSchema,
+    input: () => submissionSchema,
     output: declareType<void>(),
   },
   'staff.rejectSubmission': {
     access: 'admin',
-    input: submissionSchema.extend({ reason: reasonField }),
+    input: () => submissionSchema.extend({ reason: reasonField }),
     output: declareType<void>(),
   },
   'staff.previewRevocation': {
     access: 'admin',
     isReadOnly: true,
-    input: z.object({ operatorId: idField }),
+    input: () => z.object({ operatorId: idField }),
     output: declareType<{ bookingCount: number; refundPaisa: number }>(),
   },
   'staff.revokeOperator': {
     access: 'admin',
-    input: z.object({ operatorId: idField, reason: reasonField }),
+    input: () => z.object({ operatorId: idField, reason: reasonField }),
     output: declareType<void>(),
   },
 });

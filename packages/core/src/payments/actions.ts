@@ -7,13 +7,13 @@ import type { Payment } from './records';
 export const paymentActions = defineActions({
   'bookings.startPayment': {
     access: 'authenticated',
-    input: z.object({ bookingId: idField }),
+    input: () => z.object({ bookingId: idField }),
     /** `payUrl` is null when the open attempt has already been paid or submitted. */
     output: declareType<{ paymentId: string; payUrl: string | null }>(),
   },
   'bookings.checkPayment': {
     access: 'authenticated',
-    input: z.object({ paymentId: idField }),
+    input: () => z.object({ paymentId: idField }),
     output: declareType<Payment>(),
   },
 });

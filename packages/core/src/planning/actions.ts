@@ -38,39 +38,41 @@ const tripRequestSchema = z
 export const planningActions = defineActions({
   'planning.getForecast': {
     access: 'authenticated',
-    input: z.object({ listingId: idField }),
+    input: () => z.object({ listingId: idField }),
     output: declareType<WeatherCache>(),
   },
   'planning.interpretSearch': {
     access: 'user',
-    input: z.object({ text: questionField }),
+    input: () => z.object({ text: questionField }),
     output: declareType<SearchFilters>(),
   },
   'planning.askAssistant': {
     access: 'user',
-    input: z.object({
-      /** The conversation's latest questions, oldest first. */
-      questions: z.array(questionField).min(1).max(MAX_CONTEXT_QUESTIONS),
-      /** What the previous answer cited. */
-      citedListingIds: z.array(idField).max(MAX_CITED_LISTINGS),
-    }),
+    input: () =>
+      z.object({
+        /** The conversation's latest questions, oldest first. */
+        questions: z.array(questionField).min(1).max(MAX_CONTEXT_QUESTIONS),
+        /** What the previous answer cited. */
+        citedListingIds: z.array(idField).max(MAX_CITED_LISTINGS),
+      }),
     /** `answer` is null when nothing in the catalogue fits. */
     output: declareType<{ answer: string | null; listings: Listing[] }>(),
   },
   'planning.planTrip': {
     access: 'user',
-    input: tripRequestSchema,
+    input: () => tripRequestSchema,
     output: declareType<TripPlanContent>(),
   },
   'planning.adviseTrek': {
     access: 'user',
-    input: z.object({
-      fitness: z.enum(FITNESS_LEVELS),
-      days: z.int('days_out_of_range').min(1).max(MAX_TRIP_DAYS),
-      month: z.int().min(1).max(12),
-      maxAltitudeM: z.int().min(0).max(9000),
-      illness: z.enum(ILLNESS_HISTORIES),
-    }),
+    input: () =>
+      z.object({
+        fitness: z.enum(FITNESS_LEVELS),
+        days: z.int('days_out_of_range').min(1).max(MAX_TRIP_DAYS),
+        month: z.int().min(1).max(12),
+        maxAltitudeM: z.int().min(0).max(9000),
+        illness: z.enum(ILLNESS_HISTORIES),
+      }),
     /** The ranking is returned even when the model fails to summarise it. */
     output: declareType<
       TrekAdvice & {

@@ -7,22 +7,22 @@ import { idField, rupeesField } from '../fields';
 export const savedActions = defineActions({
   'catalogue.setPriceAlert': {
     access: 'user',
-    input: z.object({ listingId: idField, target: rupeesField }),
+    input: () => z.object({ listingId: idField, target: rupeesField }),
     output: declareType<void>(),
   },
   'catalogue.removePriceAlert': {
     access: 'authenticated',
-    input: z.object({ listingId: idField }),
+    input: () => z.object({ listingId: idField }),
     output: declareType<void>(),
   },
   'bookings.joinWaitlist': {
     access: 'user',
-    input: bookingFormSchema.pick({ departureId: true, travellers: true }),
+    input: () => bookingFormSchema.pick({ departureId: true, travellers: true }),
     output: declareType<void>(),
   },
   'bookings.leaveWaitlist': {
     access: 'authenticated',
-    input: z.object({ departureId: idField }),
+    input: () => z.object({ departureId: idField }),
     output: declareType<void>(),
   },
 });

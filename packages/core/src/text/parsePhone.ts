@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/core';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/core/es6';
 // The default metadata checks only the length, and takes a mobile number cut short for a landline.
 import metadata from 'libphonenumber-js/max/metadata';
 import { toAsciiDigits } from './normalizeText';

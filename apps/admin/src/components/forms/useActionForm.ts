@@ -1,7 +1,7 @@
 import {
   ActionError,
-  ACTIONS,
   describeError,
+  getInputSchema,
   type ActionInput,
   type ActionName,
   type ActionOutput,
@@ -33,7 +33,7 @@ export function useActionForm<Name extends ActionName>(
   defaultValues: ActionInput<Name>,
   onSuccess: (output: ActionOutput<Name>) => unknown,
 ): ActionFormState {
-  const schema = ACTIONS[name].input as z.ZodType<FieldValues, FieldValues>;
+  const schema = getInputSchema(name) as z.ZodType<FieldValues, FieldValues>;
   const form = useForm<FieldValues>({
     resolver: zodResolver(schema, undefined, { raw: true }),
     defaultValues: defaultValues as FieldValues,

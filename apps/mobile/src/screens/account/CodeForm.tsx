@@ -1,4 +1,4 @@
-import { ACTIONS, formatPhone } from '@goreto/core';
+import { getInputSchema, formatPhone } from '@goreto/core';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { showToast } from '../../stores/toast';
 
 export function CodeForm({ phone, onBack }: { phone: string; onBack(): void }): ReactNode {
   const { control, submit, isSubmitting, reset } = useActionForm({
-    schema: ACTIONS['account.verifyCode'].input,
+    schema: getInputSchema('account.verifyCode'),
     defaultValues: { phone, code: '' },
     async onSubmit(values) {
       const { customToken } = await callAction('account.verifyCode', values);

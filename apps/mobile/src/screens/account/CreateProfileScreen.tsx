@@ -1,4 +1,4 @@
-import { ACTIONS } from '@goreto/core';
+import { getInputSchema } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Button, Card, Text } from '../../components';
@@ -16,7 +16,7 @@ export function CreateProfileScreen(): ReactNode {
   );
   const signOutTask = useTask(async () => (await getClient()).accounts.signOut());
   const { control, submit, isSubmitting } = useActionForm({
-    schema: ACTIONS['account.createUser'].input,
+    schema: getInputSchema('account.createUser'),
     defaultValues: { name, referralCode: '' },
     onSubmit: (values) => callAction('account.createUser', { ...values, language }),
   });

@@ -1,4 +1,4 @@
-import { ACTIONS } from '@goreto/core';
+import { getInputSchema } from '@goreto/core';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
 import { Button, Column, Icon, Row, Text } from '../../components';
@@ -20,7 +20,7 @@ export function SignInScreen(): ReactNode {
   const language = useLanguage();
   const googleTask = useTask(signInWithGoogle);
   const { control, submit, isSubmitting } = useActionForm({
-    schema: ACTIONS['account.sendCode'].input,
+    schema: getInputSchema('account.sendCode'),
     defaultValues: { phone: '' },
     onSubmit: async (values) =>
       setCodePhone((await callAction('account.sendCode', { ...values, language })).phone),

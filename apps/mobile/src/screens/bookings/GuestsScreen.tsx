@@ -1,4 +1,4 @@
-import { ACTIONS, type Booking } from '@goreto/core';
+import { getInputSchema, type Booking } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Banner, Card, ResourcePage } from '../../components';
@@ -14,7 +14,7 @@ function GuestsForm({ booking }: { booking: Booking }): ReactNode {
     (_, index) => booking.guests[index] ?? { name: '', nationality: '' },
   );
   const form = useActionForm({
-    schema: ACTIONS['bookings.setGuests'].input,
+    schema: getInputSchema('bookings.setGuests'),
     defaultValues: { bookingId: booking.id, guests },
     onSubmit: (values) => callAction('bookings.setGuests', values),
   });

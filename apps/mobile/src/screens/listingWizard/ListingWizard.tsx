@@ -1,4 +1,4 @@
-import { listingFormSchema, type ListingFormValues } from '@goreto/core';
+import { getListingFormSchema, type ListingFormValues } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
@@ -43,7 +43,7 @@ export function ListingWizard({
 }: ListingWizardProps): ReactNode {
   const form = useActionForm({
     // The form holds every category's fields, and the schema picks those that apply.
-    schema: listingFormSchema as z.ZodType as z.ZodType<unknown, ListingFormValues>,
+    schema: getListingFormSchema() as z.ZodType as z.ZodType<unknown, ListingFormValues>,
     defaultValues: initialValues ?? BLANK_VALUES,
     onChange: (values) => saveListingDraft(listingId, values),
     async onSubmit(content) {

@@ -1,4 +1,4 @@
-import { buildListing, listingFormSchema, type ListingFormValues } from '@goreto/core';
+import { buildListing, getListingFormSchema, type ListingFormValues } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
@@ -21,7 +21,11 @@ export function ReviewStep({
   control: Control<ListingFormValues>;
   queue: UploadQueue;
 }): ReactNode {
-  const listing = buildListing(PREVIEW_IDENTITY, listingFormSchema.parse(useWatch({ control })), 0);
+  const listing = buildListing(
+    PREVIEW_IDENTITY,
+    getListingFormSchema().parse(useWatch({ control })),
+    0,
+  );
   return (
     <>
       <UploadStatus queue={queue} />

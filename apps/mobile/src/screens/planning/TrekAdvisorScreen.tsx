@@ -1,5 +1,5 @@
 import {
-  ACTIONS,
+  getInputSchema,
   FITNESS_LEVELS,
   formatShortMonthName,
   ILLNESS_HISTORIES,
@@ -23,7 +23,7 @@ export function TrekAdvisorScreen(): ReactNode {
   const language = useLanguage();
   const [advice, setAdvice] = useState<ActionOutput<'planning.adviseTrek'> | null>(null);
   const form = useActionForm({
-    schema: ACTIONS['planning.adviseTrek'].input,
+    schema: getInputSchema('planning.adviseTrek'),
     defaultValues: {
       fitness: 'medium',
       days: 10,

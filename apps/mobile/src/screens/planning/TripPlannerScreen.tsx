@@ -1,4 +1,4 @@
-import { ACTIONS, addCalendarDays, INTERESTS, type TripPlanContent } from '@goreto/core';
+import { getInputSchema, addCalendarDays, INTERESTS, type TripPlanContent } from '@goreto/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
@@ -29,7 +29,7 @@ export function TripPlannerScreen({ navigation }: PageProps<'TripPlanner'>): Rea
   const [plan, setPlan] = useState<TripPlanContent | null>(null);
   const [isPlaceOpen, setIsPlaceOpen] = useState(false);
   const form = useActionForm({
-    schema: ACTIONS['planning.planTrip'].input,
+    schema: getInputSchema('planning.planTrip'),
     defaultValues: {
       startDate: addCalendarDays(today, 10),
       endDate: addCalendarDays(today, 19),

@@ -1,4 +1,4 @@
-import { ACTIONS, MAX_REVIEW_LENGTH, STAR_COUNTS, type Review } from '@goreto/core';
+import { getInputSchema, MAX_REVIEW_LENGTH, STAR_COUNTS, type Review } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -36,7 +36,7 @@ function ReviewForm({
   review: Review | undefined;
 }): ReactNode {
   const form = useActionForm({
-    schema: ACTIONS['catalogue.saveReview'].input,
+    schema: getInputSchema('catalogue.saveReview'),
     defaultValues: { bookingId, rating: review?.rating ?? 0, text: review?.text ?? '' },
     onSubmit: (values) => callAction('catalogue.saveReview', values),
   });

@@ -1,4 +1,4 @@
-import { ACTIONS, type Listing } from '@goreto/core';
+import { getInputSchema, type Listing } from '@goreto/core';
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
 import { Button, Sheet } from '../../components';
@@ -14,7 +14,7 @@ export function PriceAlertSheet({
   onClose(): void;
 }): ReactNode {
   const { control, submit, isSubmitting } = useActionForm({
-    schema: ACTIONS['catalogue.setPriceAlert'].input,
+    schema: getInputSchema('catalogue.setPriceAlert'),
     defaultValues: { listingId: listing.id, target: '' },
     async onSubmit(values) {
       await callAction('catalogue.setPriceAlert', values);

@@ -1,6 +1,5 @@
 import { errors } from './errors';
-import { notices } from './notices';
-import { vocabulary } from './vocabulary';
+import { serverCatalogue } from './server';
 
 /** The wording that the app, the staff site and the server share. */
-export const sharedCatalogue = { errors, notices, ...vocabulary };
+export const sharedCatalogue = { errors, ...serverCatalogue };

@@ -1,0 +1,4 @@
+import { notices } from './notices';
+import { vocabulary } from './vocabulary';
+
+export const serverCatalogue = { notices, ...vocabulary };
