@@ -54,7 +54,11 @@ export function trackListeners(page: Page) {
     if (!sessionId) newestChannel = createChannel();
     else if (!channelsBySessionId.has(sessionId)) channelsBySessionId.set(sessionId, newestChannel);
     if (request.method() === 'POST')
-      recordMessages(channelsBySessionId.get(sessionId ?? '') ?? newestChannel, url, request.postData());
+      recordMessages(
+        channelsBySessionId.get(sessionId ?? '') ?? newestChannel,
+        url,
+        request.postData(),
+      );
   });
   return () => Promise.all([...channelsBySessionId].map((entry) => removeTargets(...entry)));
 }
