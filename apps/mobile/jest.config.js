@@ -17,7 +17,7 @@ function createProject(platform) {
     // The `es6` entry exports only an ES module, which Jest cannot resolve. `core` is the same source.
     moduleNameMapper: {
       ...preset.moduleNameMapper,
-      '^libphonenumber-js/core/es6$': 'libphonenumber-js/core',
+      '^(libphonenumber-js/core)/es6$': '$1',
     },
     transform: { '\\.(mjs|[jt]sx?)$': ['babel-jest', babelOptions], ...preset.transform },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES}|.*\\.mjs$)`],
