@@ -1,7 +1,7 @@
 // The emulator keeps a closed page's listeners and reruns their queries on every write, so that after
 // a hundred pages a write takes 400 ms. Closing the channel does not release them; `removeTarget` does.
-import { fetchFromEmulator } from './fetchFromEmulator';
 import type { Page } from '@playwright/test';
+import { fetchFromEmulator } from './fetchFromEmulator';
 
 interface Channel {
   /** The URL of the channel's latest request. */
