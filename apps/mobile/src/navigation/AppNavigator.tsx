@@ -5,6 +5,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from 'i18next';
 import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { BelowFold } from '../components';
 import { getClient } from '../data/client';
 import { useActiveRole } from '../stores/activeRole';
 import { colors, radii } from '../theme';
@@ -53,7 +54,11 @@ function DrawerNavigator(): ReactNode {
   const width = Math.min(useWindowDimensions().width * 0.85, MAX_DRAWER_WIDTH);
   return (
     <Drawer.Navigator
-      drawerContent={() => <DrawerMenu />}
+      drawerContent={() => (
+        <BelowFold>
+          <DrawerMenu />
+        </BelowFold>
+      )}
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
