@@ -1,7 +1,7 @@
 import {
+  ActionError,
   ACTIONS,
   getInputSchema,
-  ActionError,
   isErrorCode,
   type ActionAccess,
   type ActionName,

@@ -1,10 +1,10 @@
 import {
   buildListing,
   findKnownRoute,
+  getListingFormSchema,
   getRegionFormValues,
   getRouteFormValues,
   isStay,
-  getListingFormSchema,
   splitWords,
   type Listing,
   type ListingFormValues,

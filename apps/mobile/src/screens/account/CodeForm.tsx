@@ -1,4 +1,4 @@
-import { getInputSchema, formatPhone } from '@goreto/core';
+import { formatPhone, getInputSchema } from '@goreto/core';
 import { t } from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';

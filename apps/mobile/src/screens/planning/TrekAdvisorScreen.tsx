@@ -1,7 +1,7 @@
 import {
-  getInputSchema,
   FITNESS_LEVELS,
   formatShortMonthName,
+  getInputSchema,
   ILLNESS_HISTORIES,
   MAX_TRIP_DAYS,
   MONTHS,

@@ -1,4 +1,4 @@
-import { getInputSchema, addCalendarDays, INTERESTS, type TripPlanContent } from '@goreto/core';
+import { addCalendarDays, getInputSchema, INTERESTS, type TripPlanContent } from '@goreto/core';
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { useState, type ReactNode } from 'react';
